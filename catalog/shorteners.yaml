@@ -1,0 +1,3 @@
+bit.ly:
+  name: Bitly short link
+  follow: true

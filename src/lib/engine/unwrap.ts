@@ -1,0 +1,34 @@
+import { encodeWhitespace } from '../../utils/percentEncoding';
+import { getParamValue, parseUrlWithParams } from '../../utils/urlParams';
+import type { UrlParam, UrlWithParams } from '../../utils/urlParams';
+import { decodeTarget } from './decoders';
+
+const DEFAULT_DECODERS = ['percent'];
+
+/** Returns null unless `target` decodes to a valid http(s) URL. */
+export function decodeDestination(
+  target: string,
+  decoderNames: readonly string[] = DEFAULT_DECODERS,
+): UrlWithParams | null {
+  const decodedTarget = decodeTarget(target, decoderNames);
+  return decodedTarget === null ? null : parseUrlWithParams(encodeWhitespace(decodedTarget.trim()));
+}
+
+/** A destination without a fragment inherits `hash`, as it does in a browser redirect. */
+export function inheritFragment(destination: UrlWithParams, hash: string): UrlWithParams | null {
+  if (destination.hash !== '' || hash.length <= 1) return destination;
+  return parseUrlWithParams(destination.href + hash);
+}
+
+/** Returns the destination held by the first query or fragment parameter that `isTarget` selects. */
+export function unwrapParam(
+  url: UrlWithParams,
+  isTarget: (param: UrlParam) => boolean,
+  decoderNames?: readonly string[],
+): UrlWithParams | null {
+  const queryParam = url.queryParams.find(isTarget);
+  const param = queryParam ?? url.fragmentParams.find(isTarget);
+  const destination = param && decodeDestination(getParamValue(param), decoderNames);
+  if (!destination) return null;
+  return queryParam ? inheritFragment(destination, url.hash) : destination;
+}
