@@ -68,8 +68,4 @@ mobile.de: { name: mobile.de, path: '/fahrzeuge/details\.html', strip: searchId 
 autoscout24.de: { name: AutoScout24, path: /angebote/, strip: source source_otp ipc ipl search_id }
 autotrader.com: { name: Autotrader, strip: clickType LNX }
 cars.com: { name: Cars.com, strip: attribution_type }
-olx.pl:
-  name: OLX
-  hosts: 'olx.{pl,ro,pt,bg,ua}'
-  strip: ad_reason_recommended_items search_reason
 finn.no: { name: Finn, strip: alertType }

@@ -5,7 +5,6 @@ abcnews.go.com: { name: ABC News, hosts: abcnews.go.com abcnews.com, strip: cid 
 cbsnews.com: { name: CBS News, strip: intcid linkId ftag }
 today.com: { name: Today, strip: cid }
 ms.now: { name: MS NOW, hosts: ms.now msnbc.com, strip: cid }
-foxbusiness.com: { name: Fox Business, strip: cmpid }
 usatoday.com: { name: USA Today, strip: gnt-cfr gca-cat gca-uir gca-epti gca-ft gca-ds tbref csp }
 newsweek.com: { name: Newsweek, strip: subref }
 time.com: { name: Time, strip: iid xid }

@@ -20,7 +20,7 @@ bild.de: { name: Bild, strip: t_ref wtmc }
 welt.de: { name: Welt, strip: wtrid icid cid }
 zeit.de: { name: Die Zeit, strip: wt_ref wt_t }
 bunte.de: { name: Bunte, strip: umt_source }
-express.de: { name: Express, strip: cb }
+express.de: { name: Kölner Express, strip: cb }
 ksta.de: { name: Kölner Stadt-Anzeiger, strip: cb }
 swp.de: { name: Südwest Presse, strip: source }
 dw.com: { name: Deutsche Welle, strip: maca }

@@ -54,4 +54,3 @@ woolworths.co.nz:
   hosts: woolworths.co.nz countdown.co.nz
   strip: promo_name promo_creative promo_position
 trademe.co.nz: { name: Trade Me, strip: rsqid bof }
-babybunting.com.au: { name: Baby Bunting, strip: cq_pos }

@@ -5,7 +5,7 @@ atlassian.net: { name: Atlassian, hosts: 'atlassian.{net,com}', strip: atlOrigin
 bitbucket.org: { name: Bitbucket, strip: atlOrigin }
 gitlab.com: { name: GitLab, strip: glm_source glm_content referrer_action nav_source }
 hubspot.com:
-  name: HubSpot
+  name: HubSpot website
   strip: hubs_content hubs_content-cta hubs_signup-url hubs_signup-cta hubs_post hubs_post-cta
 salesforce.com: { name: Salesforce, subdomains: false, strip: nc }
 zoho.com: { name: Zoho, strip: iref zsrc }
