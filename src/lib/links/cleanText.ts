@@ -1,0 +1,22 @@
+import type { EventSource, RewriteEvent } from './cleanedLink';
+import type { LinkEvents } from './linkEvents';
+import { splitText } from './textSegments';
+import type { TextRejection } from './textSegments';
+
+export interface CleanedText {
+  events: RewriteEvent[];
+  surroundingTexts: string[];
+}
+
+/** Cleans and records each link in `text`. Short links go on resolving after this returns. */
+export function cleanText(
+  linkEvents: LinkEvents,
+  text: string,
+  source: EventSource,
+): CleanedText | TextRejection {
+  const segments = splitText(text);
+  if (typeof segments === 'string') return segments;
+  const events = segments.links.flatMap((href) => linkEvents.createEvent(href, source) ?? []);
+  events.forEach((event) => void linkEvents.completeEvent(event));
+  return { events, surroundingTexts: segments.surroundingTexts };
+}

@@ -1,0 +1,89 @@
+import { createStore } from 'zustand/vanilla';
+
+import { parseUrlWithParams, removeQueryParams } from '../../utils/urlParams';
+import type { ActivityStore } from '../stores/activityStore';
+import type { DailyCountStore } from '../stores/dailyCountStore';
+import type { SettingsStore } from '../stores/settingsStore';
+import type { ToastStore } from '../stores/toastStore';
+import { getLinkStatus, setRedirectStatus, toCleanedLink } from './cleanedLink';
+import type { EventSource, RewriteEvent } from './cleanedLink';
+import type { Rewriter } from './rewriter';
+
+/** The rule of a step that the user made by tapping a parameter. */
+const MANUAL_REMOVAL = { ruleId: 'manual', ruleName: 'Removed by you' };
+
+interface LinkEventDependencies {
+  rewriter: Rewriter;
+  settings: SettingsStore;
+  activity: ActivityStore;
+  dailyCount: DailyCountStore;
+  toasts: ToastStore;
+  createUuid(): string;
+}
+
+interface LinkEventState {
+  /** The latest version of each event recorded since launch. It is kept even with the log off. */
+  eventsById: Record<string, RewriteEvent>;
+  lastCleanedId: string | null;
+}
+
+/** Turns links into events, and keeps the log and the daily count in step with them. */
+export class LinkEvents {
+  readonly store = createStore<LinkEventState>(() => ({ eventsById: {}, lastCleanedId: null }));
+  private readonly countedIds = new Set<string>();
+
+  constructor(private readonly dependencies: LinkEventDependencies) {}
+
+  /** Runs the offline rules and records nothing. Returns null if `href` is not a valid URL. */
+  createEvent(href: string, source: EventSource): RewriteEvent | null {
+    const rewrite = this.dependencies.rewriter.rewrite(href);
+    if (!rewrite) return null;
+    const id = this.dependencies.createUuid();
+    return { ...toCleanedLink(rewrite), id, at: new Date().toISOString(), source };
+  }
+
+  /** Records a new event and, if the user allows it, expands its short link. */
+  async completeEvent(event: RewriteEvent): Promise<RewriteEvent> {
+    return this.dependencies.rewriter.canExpand(event) ? this.expand(event) : this.record(event);
+  }
+
+  async expand(event: RewriteEvent): Promise<RewriteEvent> {
+    this.record(setRedirectStatus(event, 'resolving'));
+    return this.record({ ...event, ...(await this.dependencies.rewriter.expand(event)) });
+  }
+
+  removeParam(event: RewriteEvent, key: string): void {
+    const url = parseUrlWithParams(event.result);
+    if (!url) return;
+    const result = removeQueryParams(url, (param) => param.key === key).href;
+    const step = { ...MANUAL_REMOVAL, before: url.href, after: result, isNewDestination: false };
+    // An event from an earlier launch was counted then.
+    if (getLinkStatus(event) === 'cleaned') this.countedIds.add(event.id);
+    this.record({ ...event, result, steps: [...event.steps, step] });
+  }
+
+  async clearLog(): Promise<void> {
+    await this.dependencies.activity.clear();
+    this.store.setState({ lastCleanedId: null });
+  }
+
+  private record(event: RewriteEvent): RewriteEvent {
+    const { settings, activity, dailyCount, toasts } = this.dependencies;
+    const status = getLinkStatus(event);
+    if (status === 'unchanged') return event;
+
+    const isNewlyCleaned = status === 'cleaned' && !this.countedIds.has(event.id);
+    this.store.setState((state) => ({
+      eventsById: { ...state.eventsById, [event.id]: event },
+      lastCleanedId: isNewlyCleaned ? event.id : state.lastCleanedId,
+    }));
+    if (isNewlyCleaned) {
+      this.countedIds.add(event.id);
+      toasts.reportFailure(dailyCount.increment(), "Couldn't update today's count.");
+    }
+    if (settings.value.keepLog) {
+      toasts.reportFailure(activity.save(event), "Couldn't save this link to Activity.");
+    }
+    return event;
+  }
+}
