@@ -6,8 +6,10 @@ import type { Entry } from './entrySchema';
 export type UnorderedRule = Omit<BuiltInRule, 'order'>;
 
 const GLOBAL_ID_PREFIX = 'global';
-const SCHEME_PATTERN = '^https?://';
+export const SCHEME_PATTERN = '^https?://';
 const EXAMPLE_DESTINATION = 'https://news.example/story';
+/** One path segment, which leaves out a shortener's home page and its nested pages. */
+const SHORT_LINK_PATH = '/[^/?#]+/?(?:[?#]|$)';
 
 function joinAlternatives(alternatives: string[]): string {
   return alternatives.length === 1 ? alternatives.join('') : `(?:${alternatives.join('|')})`;
@@ -71,7 +73,7 @@ export function compileEntry(id: string, entry: Entry): UnorderedRule {
   const hosts = isGlobal ? [] : (entry.hosts ?? [site]);
   const kind = getKind(entry);
   const subdomains = entry.subdomains ?? kind !== 'followRedirect';
-  const path = entry.path ?? (kind === 'followRedirect' ? '/[^/?#]' : undefined);
+  const path = entry.path ?? (kind === 'followRedirect' ? SHORT_LINK_PATH : undefined);
   const [unwrapParam = null, ...fallbackUnwrapParams] = entry.unwrap ?? [];
   const exclusions = entry.except?.map((scope) => buildScopePattern(scope.hosts ?? [], scope.path));
 

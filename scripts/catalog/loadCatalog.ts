@@ -15,11 +15,17 @@ export interface Catalog {
   errors: string[];
 }
 
-/** By kind, then site rules before global rules. The sort is stable, so source order breaks ties. */
+/** Site rules, global rules, then keep-lists, so a key is removed by the rule that names it. */
+function getScopeRank(rule: UnorderedRule): number {
+  if (rule.keepParams) return 2;
+  return rule.site === GLOBAL_SITE ? 1 : 0;
+}
+
+/** By kind, then by scope. The sort is stable, so source order breaks ties. */
 function compareRules(left: UnorderedRule, right: UnorderedRule): number {
   return (
     RULE_KINDS.indexOf(left.kind) - RULE_KINDS.indexOf(right.kind) ||
-    Number(left.site === GLOBAL_SITE) - Number(right.site === GLOBAL_SITE)
+    getScopeRank(left) - getScopeRank(right)
   );
 }
 

@@ -4,6 +4,7 @@ import { INDEXED_PREFIX_LENGTH } from '../../src/lib/engine/ruleIndex';
 import { GLOBAL_SITE } from '../../src/lib/rules/builtInRule';
 import type { BuiltInRule } from '../../src/lib/rules/builtInRule';
 import { parseUrlWithParams } from '../../src/utils/urlParams';
+import { SCHEME_PATTERN } from './compileEntry';
 
 function isExampleValid(rule: BuiltInRule): boolean {
   const url = parseUrlWithParams(rule.example);
@@ -19,8 +20,9 @@ function isPrefixTooShort(keyPattern: string): boolean {
 
 /** Returns one message for each violated catalog invariant. */
 export function validateRules(rules: BuiltInRule[]): string[] {
+  // A global rule with a `path` covers only some pages, so a site rule may repeat its keys.
   const globalKeys = rules
-    .filter((rule) => rule.site === GLOBAL_SITE && rule.kind === 'stripParams')
+    .filter((rule) => rule.kind === 'stripParams' && rule.pattern === SCHEME_PATTERN)
     .flatMap((rule) => rule.params.map((key) => key.toLowerCase()));
   const isGlobalKey = createKeyMatcher(globalKeys);
   const idsBySignature = new Map<string, string>();
