@@ -44,6 +44,14 @@ global/google:
   except: [*archives]
   example: https://shop.example/item?id=5&gad_source=1&gclid=Cj0KCQiA2oW3BhC
 
+global/amp:
+  name: AMP viewer state
+  path: '/[^#]*#(?:.*&)?(?:amp_tf|aoh|ampshare)='
+  strip: amp_tf amp_ct amp_agsa aoh ampshare referrer csi
+  anonymous: true
+  except: [*archives]
+  example: https://news.example/story#aoh=17365000001234&referrer=https%3A%2F%2Fwww.google.com
+
 global/ad-clicks:
   name: Ad click IDs
   strip: >-

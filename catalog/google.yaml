@@ -13,7 +13,7 @@ google.com:
   strip: >-
     ved ei sei sa source sourceid client sclient channel hs oq aq aqs gs_* gws_rd gfe_rd rlz rls
     sxsrf sca_esv sca_upv iflsig uact fbs biw bih dpr ie oe cshid ictx vet prmd kgs shndl shem
-    sqi zx no_sw_cr dcr cad btnG btnK sstk
+    sqi zx no_sw_cr dcr cad btnG btnK sstk opi lei entrypoint
   example: https://www.google.com/search?q=sourdough+starter&sca_esv=5f1c9a&ei=Kx9mZ4&ved=0ahUKEwj&tbs=qdr:y
 
 google.com/maps:
@@ -81,11 +81,22 @@ google.com/amp:
   name: Google AMP viewer
   hosts: *google
   subdomains: false
-  path: '/amp/s/([^?#]+)'
+  path: '/amp/s/([^?]+)$'
   target: $1
   decode: percent https
   strip: amp outputType
   example: https://www.google.com/amp/s/news.example/story%3famp
+
+# A target with a literal `?` is not percent-encoded.
+google.com/amp-query:
+  name: Google AMP viewer with query
+  hosts: *google
+  subdomains: false
+  path: '/amp/s/([^?]+\?.*)'
+  target: $1
+  decode: https
+  strip: amp outputType
+  example: https://www.google.com/amp/s/news.example/story?id=7&amp=1
 
 google.com/meet:
   name: Google Meet chat link
@@ -131,7 +142,7 @@ dartsearch.net:
 ampproject.org:
   name: AMP cache
   hosts: cdn.ampproject.org bing-amp.com
-  path: '/[cv]/s/([^#]+)'
+  path: '/[cv]/s/(.+)'
   target: $1
   decode: https
   strip: amp outputType amp_js_v amp_gsa amp_r usqp
@@ -140,7 +151,7 @@ ampproject.org:
 ampproject.org/http:
   name: AMP cache (HTTP site)
   hosts: cdn.ampproject.org
-  path: '/[cv]/([^#]+)'
+  path: '/[cv]/(.+)'
   target: $1
   decode: http
   strip: amp outputType amp_js_v amp_gsa amp_r usqp

@@ -135,6 +135,7 @@ walmart.com/sponsored:
 
 target.com:
   name: Target
+  except: [{ path: /store-locator }]
   subdomains: false
   strip: ref afid cpng lnk lnm clkid fndsrc dfa adgroup lid network device location targetid ds_rl
   example: https://www.target.com/p/steel-kettle/-/A-82865304?preselect=82865311#lnk=sametab

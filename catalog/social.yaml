@@ -10,6 +10,12 @@ facebook.com:
     referral_story_type referral_source acontext idorvanity dti external_ref
   example: https://www.facebook.com/story.php?story_fbid=1286530419&id=100064&rdid=Kx9mQ2pLw7
 
+facebook.com/post:
+  name: Facebook post
+  path: '/(?:story\.php|permalink\.php|watch|[^/?#]+/(?:posts|videos)/|groups/[^/?#]+/(?:posts|permalink)/)'
+  strip: s fs vh d
+  example: https://www.facebook.com/nasa/videos/1286530419872345/?fs=e&s=cl
+
 facebook.com/reel:
   name: Facebook reel or share link
   path: '/(?:reel/\d|share/(?:[a-z]/)?\w+/?\?|marketplace/item/)'
@@ -76,12 +82,19 @@ tiktok.com/content:
   keep: lang image_index cid comment_id share_comment_id
   example: https://www.tiktok.com/@nasa/video/7428653041987234560?sec_user_id=MS4wLj&checksum=4f2a9c
 
+tiktok.com/search:
+  name: TikTok search
+  path: /search
+  strip: t
+  example: https://www.tiktok.com/search?q=pasta&t=1736500000123
+
 linkedin.com:
   name: LinkedIn
+  except: [{ path: '/(?:comm/)?(?:e|checkpoint|psettings)/' }]
   strip: >-
     trk trkInfo trkEmail trackingId refId lipi lici licu rcm midToken midSig eid eBP
     originalSubdomain original_referer alternateChannel recommendedFlavor miniProfileUrn
-    upsellOrderOrigin origin sid
+    upsellOrderOrigin origin sid otpToken
   example: https://www.linkedin.com/posts/nasa_artemis-activity-7286530419872345601-Kx9m?rcm=ACoAAB2x
 
 linkedin.com/job:
@@ -133,6 +146,12 @@ bsky.app:
   name: Bluesky
   strip: ref_src ref_url
   example: https://bsky.app/profile/bsky.app/post/3lkx9mq2plw7r?ref_src=embed
+
+whatsapp.com:
+  name: WhatsApp invite
+  hosts: chat.whatsapp.com
+  strip: mode
+  example: https://chat.whatsapp.com/Kx9mQ2pLw7RtB3vA8?mode=ems_copy_t
 
 discord.com:
   name: Discord
@@ -203,11 +222,6 @@ note.com:
   name: note
   strip: sub_rt rt external_type external_position
   example: https://note.com/info/n/n4f2a9c81d3b7?sub_rt=share_pw
-
-strava.com:
-  name: Strava
-  # `share_sig` opens a private activity, so it stays.
-  strip: source_channel
 
 goodreads.com:
   name: Goodreads

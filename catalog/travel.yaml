@@ -66,10 +66,6 @@ yelp.com:
   strip: osq override_cta ref uid
   example: https://www.yelp.com/biz/harbor-cafe-seattle?osq=coffee
 
-waze.com:
-  name: Waze
-  strip: ref
-
 dianping.com:
   name: Dianping
   strip: msource shareid

@@ -18,7 +18,7 @@ rakutenadvertising.com/deeplink:
   hosts: linksynergy.com
   path: /(?:deeplink|link|fs-bin/click)
   unwrap: murl RD_PARM1
-  decode: percentAsNeeded
+  decode: percent percentAsNeeded
   example: https://click.linksynergy.com/deeplink?id=Kx9mQ2pL&mid=2865&murl=https%3A%2F%2Fshop.example%2Fitem
 
 cj.com/click:
@@ -98,7 +98,7 @@ tradedoubler.com/click:
 
 tradedoubler.com/feed:
   name: Tradedoubler feed link
-  path: '/click\?(?:[a-z]+\([^()]*\))+?url\((http.+)\)$'
+  path: '/click\?(?:[a-z]+\([^()]*\))+?url\((http[^()]+)\)$'
   target: $1
   decode: percentAsNeeded
   example: https://clk.tradedoubler.com/click?p(2865)a(304198)url(https%3A%2F%2Fshop.example%2Fitem)

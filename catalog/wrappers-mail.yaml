@@ -203,14 +203,6 @@ activecampaign.com/clicks:
   decode: percent base64 percentAsNeeded
   example: https://shop.lt.acemlna.com/Prod/link-tracker?redirectUrl=aHR0cHMlM0ElMkYlMkZzaG9wLmV4YW1wbGUlMkZpdGVt&sig=Kx9m
 
-customer.io/clicks:
-  name: Customer.io click tracker
-  hosts: customeriomail.com
-  path: '/e/c/(ey[\w=-]+)'
-  target: $1
-  decode: base64 json:href
-  example: https://e.customeriomail.com/e/c/eyJocmVmIjoiaHR0cHM6Ly9uZXdzLmV4YW1wbGUvc3RvcnkiLCJsaW5rX2lkIjo3fQ/4f2a9c81
-
 squarespace.com/clicks:
   name: Squarespace click tracker
   hosts: engage.squarespace-mail.com
@@ -293,3 +285,10 @@ global/base64-clicks:
   target: $1
   decode: base64
   example: https://link.news.example/click/38286530.41987/aHR0cHM6Ly9uZXdzLmV4YW1wbGUvc3Rvcnk/5f2a9c81B71e05a6
+
+global/customer-io:
+  name: Customer.io click tracker
+  path: '/e/c/(ey[\w=-]+)'
+  target: $1
+  decode: base64 json:href
+  example: https://email.shop.example/e/c/eyJocmVmIjoiaHR0cHM6Ly9uZXdzLmV4YW1wbGUvc3RvcnkiLCJsaW5rX2lkIjo3fQ/4f2a9c81

@@ -190,7 +190,7 @@ curseforge.com/outbound:
   hosts: curseforge.com minecraftforum.net
   path: /linkout
   unwrap: remoteUrl
-  decode: percentAsNeeded
+  decode: percent percentAsNeeded
   example: https://www.curseforge.com/linkout?remoteUrl=https%253A%252F%252Fnews.example%252Fstory
 
 mozilla.org/outbound:
