@@ -86,7 +86,7 @@ export class AppModel {
 
   /** Reads the stored data. Call it again to retry after a failed read. Never rejects. */
   async load(): Promise<void> {
-    this.records.clearProblems();
+    this.records.clearProblems('readFailed');
     await Promise.all([
       this.settings.load(),
       this.overrides.load(),

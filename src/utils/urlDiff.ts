@@ -75,3 +75,24 @@ export function diffUrls(beforeHref: string, afterHref: string): DiffRow[] {
 export function getPercentShorter(before: string, after: string): number {
   return Math.floor((100 * (before.length - after.length)) / before.length);
 }
+
+const MAX_CHANGED_ROW_COUNT = 6;
+const MAX_KEPT_ROW_COUNT = 4;
+
+/** Returns the first few changed rows and the first few kept rows, in their original order. */
+export function abridgeDiff(rows: DiffRow[]): DiffRow[] {
+  const visibleRows = new Set([
+    ...rows.filter((row) => row.change !== 'kept').slice(0, MAX_CHANGED_ROW_COUNT),
+    ...rows.filter((row) => row.change === 'kept').slice(0, MAX_KEPT_ROW_COUNT),
+  ]);
+  return rows.filter((row) => visibleRows.has(row));
+}
+
+/** Returns a summary for screen readers, such as `Removed utm_source, fbclid`. */
+export function describeDiff(rows: DiffRow[]): string {
+  const describeChange = (change: DiffChange, verb: string): string[] => {
+    const labels = rows.filter((row) => row.change === change).map((row) => row.label);
+    return labels.length > 0 ? [`${verb} ${labels.join(', ')}`] : [];
+  };
+  return [...describeChange('removed', 'Removed'), ...describeChange('added', 'Added')].join('. ');
+}

@@ -20,3 +20,8 @@ export function cleanText(
   events.forEach((event) => void linkEvents.completeEvent(event));
   return { events, surroundingTexts: segments.surroundingTexts };
 }
+
+/** Returns the original text with each link replaced by its result. */
+export function getResultText({ events, surroundingTexts }: CleanedText): string {
+  return surroundingTexts.map((text, index) => text + (events[index]?.result ?? '')).join('');
+}

@@ -23,6 +23,9 @@ export interface RewriteEvent extends CleanedLink {
   source: EventSource;
 }
 
+/** The rule of a step that the user made by tapping a parameter. */
+export const MANUAL_REMOVAL: RuleReference = { ruleId: 'manual', ruleName: 'Removed by you' };
+
 export function toCleanedLink(rewrite: RewriteResult): CleanedLink {
   const { original, result, steps, protection, redirectRule } = rewrite;
   const redirect = redirectRule && { ...redirectRule, status: 'idle' as const };
@@ -46,4 +49,8 @@ export function getLinkStatus(link: CleanedLink): LinkStatus {
 /** Returns each rule of the chain once, in order of first use. */
 export function listAppliedRules(link: CleanedLink): RuleReference[] {
   return [...new Map(link.steps.map((step) => [step.ruleId, step])).values()];
+}
+
+export function isRuleApplied(link: CleanedLink, ruleId: string): boolean {
+  return link.redirect?.ruleId === ruleId || link.steps.some((step) => step.ruleId === ruleId);
 }

@@ -5,12 +5,9 @@ import type { ActivityStore } from '../stores/activityStore';
 import type { DailyCountStore } from '../stores/dailyCountStore';
 import type { SettingsStore } from '../stores/settingsStore';
 import type { ToastStore } from '../stores/toastStore';
-import { getLinkStatus, setRedirectStatus, toCleanedLink } from './cleanedLink';
+import { getLinkStatus, MANUAL_REMOVAL, setRedirectStatus, toCleanedLink } from './cleanedLink';
 import type { EventSource, RewriteEvent } from './cleanedLink';
 import type { Rewriter } from './rewriter';
-
-/** The rule of a step that the user made by tapping a parameter. */
-const MANUAL_REMOVAL = { ruleId: 'manual', ruleName: 'Removed by you' };
 
 interface LinkEventDependencies {
   rewriter: Rewriter;

@@ -41,6 +41,12 @@ export class Rewriter {
     return rewrite;
   }
 
+  /** Uses the built-in rules alone, so that an example does not depend on the user's setup. */
+  rewriteExample(href: string): CleanedLink | null {
+    const rewrite = rewriteUrl(href, this.builtInRuleSet);
+    return rewrite && toCleanedLink(rewrite);
+  }
+
   canExpand(link: CleanedLink): boolean {
     return link.redirect !== null && this.isRedirectEnabled(link.redirect.ruleId);
   }

@@ -28,7 +28,3 @@ export function splitText(untrimmedText: string): TextSegments | TextRejection {
     ),
   };
 }
-
-export function joinText({ links, surroundingTexts }: TextSegments): string {
-  return surroundingTexts.map((text, index) => text + (links[index] ?? '')).join('');
-}

@@ -75,8 +75,12 @@ export class RecordStorage {
     this.problems.setState({ [group]: problem });
   }
 
-  clearProblems(): void {
-    this.problems.setState({}, true);
+  clearProblems(problem: StorageProblem): void {
+    const entries = Object.entries(this.problems.getState());
+    this.problems.setState(
+      Object.fromEntries(entries.filter(([, value]) => value !== problem)),
+      true,
+    );
   }
 
   private async listKeys(prefix: string): Promise<string[]> {

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { Divider } from 'react-native-paper';
+
+import type { CleanedText } from '../../lib/links/cleanText';
+import { getResultText } from '../../lib/links/cleanText';
+import { AppText } from '../ui/AppText';
+import { Column } from '../ui/layout';
+import { EventDetails } from './EventDetails';
+import { ResultText, UrlText } from './UrlText';
+
+/** The cleaned text, then the chain of each link in it. */
+export function TextResult({ content }: { content: CleanedText }): ReactNode {
+  const { events } = content;
+  return (
+    <Column gap="md">
+      <ResultText text={getResultText(content)} />
+      {events.map((event, index) => (
+        <Column key={event.id} gap="md">
+          {events.length > 1 && (
+            <Column gap="xs">
+              <Divider />
+              <AppText variant="captionStrong" color="onSurfaceVariant">
+                Link {index + 1} of {events.length}
+              </AppText>
+              <UrlText href={event.result} numberOfLines={1} />
+            </Column>
+          )}
+          <EventDetails event={event} />
+        </Column>
+      ))}
+    </Column>
+  );
+}
