@@ -19,6 +19,10 @@ export function listCapturingGroups(node: PatternNode): AST.CapturingGroup[] {
   return node.type === 'CapturingGroup' ? [node, ...groups] : groups;
 }
 
+export function hasBackreference(groups: AST.CapturingGroup[]): boolean {
+  return groups.some((group) => group.references.length > 0);
+}
+
 export function canMatchEmpty(node: PatternNode): boolean {
   if (node.type === 'Quantifier') return node.min === 0 || canMatchEmpty(node.element);
   if (isGroup(node)) return node.alternatives.some(({ elements }) => elements.every(canMatchEmpty));
@@ -62,4 +66,11 @@ export function findRequiredLiteral(pattern: AST.Pattern): string {
     if (literal.length > longestLiteral.length) longestLiteral = literal;
   }
   return longestLiteral.slice(0, MAX_LITERAL_LENGTH).map(getCharacterSource).join('');
+}
+
+/** Returns the repeated character if `pattern` starts with an unbounded repeat such as `(.*)`. */
+export function findLeadingRepeat(pattern: AST.Pattern): string | null {
+  const [node] = flattenSequence(pattern);
+  if (node?.type !== 'Quantifier' || node.max !== Infinity) return null;
+  return isCharacterNode(node.element) ? getCharacterSource(node.element) : null;
 }

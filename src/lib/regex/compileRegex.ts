@@ -1,6 +1,8 @@
 import {
   canMatchEmpty,
+  findLeadingRepeat,
   findRequiredLiteral,
+  hasBackreference,
   isAnchoredAtStart,
   listCapturingGroups,
   listFirstCharacters,
@@ -22,6 +24,8 @@ export interface CompiledRegex {
   isAnchoredAtStart: boolean;
   /** Tests the first character of a match. Null if the pattern is anchored or can match empty. */
   firstCharacterPredicate: CharacterPredicate | null;
+  /** If a match fails at the start of a run of these characters, it fails in the whole run. */
+  leadingRepeatPredicate: CharacterPredicate | null;
 }
 
 /**
@@ -37,6 +41,7 @@ export function compileRegex(pattern: string, ignoreCase: boolean): CompiledRege
     if (name !== null) groupIndexesByName.set(name, index + 1);
   });
   const isAnchored = isAnchoredAtStart(root);
+  const leadingRepeat = hasBackreference(groups) ? null : findLeadingRepeat(root);
   return {
     groupCount: groups.length,
     groupNames: [...groupIndexesByName.keys()],
@@ -48,5 +53,6 @@ export function compileRegex(pattern: string, ignoreCase: boolean): CompiledRege
       isAnchored || canMatchEmpty(root)
         ? null
         : getCharacterPredicate(listFirstCharacters(root).join('|'), flags),
+    leadingRepeatPredicate: leadingRepeat ? getCharacterPredicate(leadingRepeat, flags) : null,
   };
 }

@@ -30,7 +30,7 @@ export function execRegex(
 ): RegexMatch | null | typeof TIMED_OUT {
   if (!regex.requiredLiteral.test(input)) return null;
 
-  const { program, firstCharacterPredicate } = regex;
+  const { program, firstCharacterPredicate, leadingRepeatPredicate } = regex;
   const matcher = new Matcher(input, isExpired);
   const minLength = firstCharacterPredicate ? 1 : 0;
   const lastIndex = regex.isAnchoredAtStart ? 0 : input.length - minLength;
@@ -38,6 +38,7 @@ export function execRegex(
     if (firstCharacterPredicate && !firstCharacterPredicate(input.charCodeAt(index))) continue;
     if (matcher.matchAt(program, index)) return createMatch(regex, matcher, index);
     if (matcher.isTimedOut) return TIMED_OUT;
+    while (index < lastIndex && leadingRepeatPredicate?.(input.charCodeAt(index))) index += 1;
   }
   return null;
 }

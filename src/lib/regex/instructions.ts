@@ -6,6 +6,13 @@ export type Direction = 1 | -1;
 /** The value of a register that holds no position. */
 export const UNSET = -1;
 
+/** Identifies the set of positions at which a branch point was tried. */
+export interface Memo {
+  index: number;
+  /** The register that holds the start of the innermost iteration that must not be empty. */
+  iterationRegister: number | null;
+}
+
 /** Consumes one character. */
 interface CharacterInstruction {
   type: 'character';
@@ -21,24 +28,18 @@ export interface RepeatInstruction {
   direction: Direction;
   min: number;
   max: number;
-  /** The memo of `next` if the quantifier is unbounded, otherwise null. */
-  memoIndex: number | null;
+  /** Records the ends that were tried. Null if the pattern cannot be memoized. */
+  memo: Memo | null;
+  /** Tests the first character that `next` consumes, if that is known, to skip ends early. */
+  nextPredicate: CharacterPredicate | null;
   next: Instruction;
 }
 
-/** Tries `next`, then `fallback`. */
+/** Tries `next`, then `fallback`. Fails at a position in `memo`, where both failed before. */
 export interface SplitInstruction {
   type: 'split';
-  next: Instruction;
+  memo: Memo | null;
   fallback: Instruction;
-}
-
-/** Fails if it has run at the current position before, because that attempt failed. */
-export interface MemoInstruction {
-  type: 'memo';
-  memoIndex: number;
-  /** The register that holds the start of the innermost iteration that must not be empty. */
-  iterationRegister: number | null;
   next: Instruction;
 }
 
@@ -85,7 +86,6 @@ export type Instruction =
   | CharacterInstruction
   | RepeatInstruction
   | SplitInstruction
-  | MemoInstruction
   | RegisterInstruction
   | ClearInstruction
   | BoundaryInstruction

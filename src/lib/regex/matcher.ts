@@ -5,12 +5,12 @@ import type {
   BoundaryInstruction,
   Instruction,
   LookaroundInstruction,
-  MemoInstruction,
+  Memo,
   RepeatInstruction,
 } from './instructions';
 
-/** A step is one instruction or one compared character: about 0.1 µs without a JIT. */
-const STEPS_PER_DEADLINE_CHECK = 2048;
+/** A step is one instruction or one compared character: about 0.3 µs without a JIT. */
+const STEPS_PER_DEADLINE_CHECK = 1024;
 /** Allocating or clearing a memo costs as much as this many steps. */
 const MEMO_RESET_STEP_COUNT = 32;
 
@@ -65,22 +65,18 @@ export class Matcher {
           position += instruction.direction;
           break;
         }
-        case 'memo':
-          isMatch = this.recordVisit(instruction, position);
-          break;
         case 'save':
           this.setRegister(instruction.register, position);
           break;
         case 'split':
-          choices.push(this.createChoice(instruction.fallback, position, position));
+          isMatch = !instruction.memo || this.recordVisit(instruction.memo, position);
+          if (isMatch) choices.push(this.createChoice(instruction.fallback, position));
           break;
-        case 'repeat': {
-          // Every end of the repeat goes into one choice, from which backtracking takes the first.
-          const choice = this.scanRepeat(instruction, position);
-          if (choice) choices.push(choice);
+        case 'repeat':
+          // Backtracking then resumes at the longest end.
+          this.pushRepeatEnds(instruction, position, choices);
           isMatch = false;
           break;
-        }
         case 'boundary':
           isMatch = this.isAtBoundary(instruction, position) !== instruction.isNegated;
           break;
@@ -124,8 +120,8 @@ export class Matcher {
     return !this.isTimedOut;
   }
 
-  private createChoice(instruction: Instruction, position: number, lastPosition: number): Choice {
-    return { instruction, position, lastPosition, undoLogLength: this.undoLog.length };
+  private createChoice(instruction: Instruction, position: number): Choice {
+    return { instruction, position, lastPosition: position, undoLogLength: this.undoLog.length };
   }
 
   private setRegister(register: number, value: number): void {
@@ -141,42 +137,43 @@ export class Matcher {
     }
   }
 
+  private allocateMemo({ index }: Memo): Uint8Array {
+    this.stepCount += MEMO_RESET_STEP_COUNT;
+    return (this.memos[index] = new Uint8Array(this.input.length + 1));
+  }
+
   /** Returns false if `position` was visited before. */
-  private recordVisit(
-    { memoIndex, iterationRegister }: MemoInstruction,
-    position: number,
-  ): boolean {
+  private recordVisit(memo: Memo, position: number): boolean {
     // An iteration that is still empty has to consume a character, so its outcome can differ.
-    if (iterationRegister !== null && this.registers[iterationRegister] === position) return true;
-    let memo = this.memos[memoIndex];
-    if (!memo) {
-      memo = this.memos[memoIndex] = new Uint8Array(this.input.length + 1);
-      this.stepCount += MEMO_RESET_STEP_COUNT;
-    }
-    if (memo[position] === 1) return false;
-    memo[position] = 1;
+    const register = memo.iterationRegister;
+    if (register !== null && this.registers[register] === position) return true;
+    const visits = this.memos[memo.index] ?? this.allocateMemo(memo);
+    if (visits[position] === 1) return false;
+    visits[position] = 1;
     return true;
   }
 
-  private scanRepeat(instruction: RepeatInstruction, start: number): Choice | null {
+  /** Pushes the untried ends of the repeat, shortest first. Adjacent ends share one choice. */
+  private pushRepeatEnds(instruction: RepeatInstruction, start: number, choices: Choice[]): void {
     const { input } = this;
-    const { predicate, direction, min, max, memoIndex } = instruction;
-    const memo = memoIndex === null ? undefined : this.memos[memoIndex];
+    const { predicate, nextPredicate, direction, min, max, memo, next } = instruction;
     const maxCount = Math.min(max, direction === 1 ? input.length - start : start);
     const characterOffset = direction === 1 ? 0 : -1;
+    let choice: Choice | undefined;
     let count = 0;
-    let end = start;
-    // Ends are tried longest first, so a visited end means that every longer one has failed too.
-    while (
-      count < maxCount &&
-      memo?.[end + direction] !== 1 &&
-      predicate(input.charCodeAt(end + characterOffset))
-    ) {
-      count += 1;
-      end += direction;
+    for (let end = start; ; end += direction, count += 1) {
+      // Outside the input, any character code will do: `next` checks the bounds.
+      const charCode = input.charCodeAt(end + characterOffset) || 0;
+      const isUntried = count >= min && (!memo || this.recordVisit(memo, end));
+      if (isUntried && (!nextPredicate || nextPredicate(charCode))) {
+        if (choice?.position === end - direction) choice.position = end;
+        else choices.push((choice = this.createChoice(next, end)));
+      }
+      // The unbounded scan that recorded this end also recorded every longer one.
+      if (!isUntried && count >= min && max === Infinity) break;
+      if (count === maxCount || !predicate(charCode)) break;
     }
     this.stepCount += count;
-    return count < min ? null : this.createChoice(instruction.next, end, start + min * direction);
   }
 
   private isAtBoundary({ kind }: BoundaryInstruction, position: number): boolean {

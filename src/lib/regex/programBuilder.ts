@@ -1,10 +1,10 @@
 import type { AST } from '@eslint-community/regexpp';
 
-import { canMatchEmpty, listCapturingGroups } from './analyzePattern';
+import { canMatchEmpty, hasBackreference, listCapturingGroups } from './analyzePattern';
 import { getCharacterPredicate, getCharacterSource, isCharacterNode } from './characters';
 import type { CharacterNode, CharacterPredicate } from './characters';
 import { getEndRegister, getStartRegister } from './instructions';
-import type { Direction, Instruction, SplitInstruction } from './instructions';
+import type { Direction, Instruction, Memo, SplitInstruction } from './instructions';
 
 /** A counted quantifier is compiled to one copy of its element per iteration. */
 const MAX_EXPANDED_SIZE = 10_000;
@@ -14,6 +14,12 @@ const ACCEPT: Instruction = { type: 'accept' };
 interface Scope {
   direction: Direction;
   iterationRegister: number | null;
+}
+
+function findFirstPredicate(entry: Instruction): CharacterPredicate | null {
+  let instruction = entry;
+  while (instruction.type === 'save') instruction = instruction.next;
+  return instruction.type === 'character' ? instruction.predicate : null;
 }
 
 /** Each `compile` method returns the first instruction of code that matches a node, then `next`. */
@@ -29,7 +35,7 @@ export class ProgramBuilder {
     private readonly flags: string,
   ) {
     this.registerCount = getEndRegister(groups.length) + 1;
-    this.canMemoize = groups.every((group) => group.references.length === 0);
+    this.canMemoize = !hasBackreference(groups);
   }
 
   compilePattern(pattern: AST.Pattern): Instruction {
@@ -68,14 +74,16 @@ export class ProgramBuilder {
     this.addExpandedSize(alternatives.length - 1);
     const prependElement = (rest: Instruction, element: AST.Element): Instruction =>
       this.compileElement(element, scope, rest);
-    const entry = alternatives
+    return alternatives
       .map(({ elements }) =>
         scope.direction === 1
           ? elements.reduceRight(prependElement, next)
           : elements.reduce(prependElement, next),
       )
-      .reduceRight((fallback, branch) => ({ type: 'split', next: branch, fallback }));
-    return alternatives.length > 1 ? this.memoize(scope, entry) : entry;
+      .reduceRight((fallback, branch, index) => {
+        const memo = index === 0 ? this.createMemo(scope) : null;
+        return { type: 'split', memo, next: branch, fallback };
+      });
   }
 
   private compileCapture(
@@ -104,21 +112,26 @@ export class ProgramBuilder {
   private compileQuantifier(node: AST.Quantifier, scope: Scope, next: Instruction): Instruction {
     const { element, min, max, greedy } = node;
     if (greedy && isCharacterNode(element)) {
-      const exit = this.memoize(scope, next);
-      const memoIndex = max === Infinity && exit.type === 'memo' ? exit.memoIndex : null;
-      const predicate = this.getPredicate(element);
-      const { direction } = scope;
-      return { type: 'repeat', predicate, direction, min, max, memoIndex, next: exit };
+      return {
+        type: 'repeat',
+        predicate: this.getPredicate(element),
+        direction: scope.direction,
+        min,
+        max,
+        memo: this.createMemo(scope),
+        nextPredicate: findFirstPredicate(next),
+        next,
+      };
     }
 
     let entry = next;
     const optionalCopyCount = max === Infinity ? 1 : max - min;
     for (let copyCount = 0; copyCount < optionalCopyCount; copyCount += 1) {
-      const split: SplitInstruction = { type: 'split', next, fallback: next };
-      const head = this.memoize(scope, split);
-      const body = this.compileOptionalIteration(element, scope, max === Infinity ? head : entry);
+      const memo = this.createMemo(scope);
+      const split: SplitInstruction = { type: 'split', memo, next, fallback: next };
+      const body = this.compileOptionalIteration(element, scope, max === Infinity ? split : entry);
       split[greedy ? 'next' : 'fallback'] = body;
-      entry = head;
+      entry = split;
     }
     for (let copyCount = 0; copyCount < min; copyCount += 1) {
       entry = this.compileIteration(element, scope, entry);
@@ -147,9 +160,8 @@ export class ProgramBuilder {
     return registers.length === 0 ? body : { type: 'clear', registers, next: body };
   }
 
-  private memoize({ iterationRegister }: Scope, next: Instruction): Instruction {
-    if (!this.canMemoize) return next;
-    return { type: 'memo', memoIndex: this.memoCount++, iterationRegister, next };
+  private createMemo({ iterationRegister }: Scope): Memo | null {
+    return this.canMemoize ? { index: this.memoCount++, iterationRegister } : null;
   }
 
   private addExpandedSize(size: number): void {
