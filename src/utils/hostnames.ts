@@ -26,7 +26,7 @@ export function getSite(url: string): string {
 /** Returns the dotted hostname of a typed URL or bare hostname, or null for any other text. */
 export function parseHostname(text: string): string | null {
   const trimmedText = text.trim();
-  const hasScheme = trimmedText.includes('://');
+  const hasScheme = /^\w+:\/\//.test(trimmedText);
   const url = parseUrl(hasScheme ? trimmedText : `https://${trimmedText}`);
   return url?.hostname.includes('.') ? url.hostname : null;
 }

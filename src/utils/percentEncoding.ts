@@ -1,20 +1,17 @@
-const UTF8_SEQUENCE_PATTERN =
-  /%[0-7][\da-f]|%[cd][\da-f]%[89ab][\da-f]|%e[\da-f](?:%[89ab][\da-f]){2}|%f[0-4](?:%[89ab][\da-f]){3}/gi;
+const TAIL = '%[89ab][\\da-f]';
 
-function tryDecode(text: string): string | null {
-  try {
-    return decodeURIComponent(text);
-  } catch {
-    return null;
-  }
-}
+/** The well-formed byte sequences of UTF-8, which `decodeURIComponent` never rejects. */
+const UTF8_SEQUENCES = [
+  '%[0-7][\\da-f]',
+  `%(?:c[2-9a-f]|d[\\da-f])${TAIL}`,
+  `(?:%e0%[ab][\\da-f]|%ed%[89][\\da-f]|%e[1-9abcef]${TAIL})${TAIL}`,
+  `(?:%f0%[9ab][\\da-f]|%f4%8[\\da-f]|%f[1-3]${TAIL})${TAIL}${TAIL}`,
+];
+const UTF8_RUN_PATTERN = new RegExp(`(?:${UTF8_SEQUENCES.join('|')})+`, 'gi');
 
 /** Decodes percent escapes once. Malformed escapes and non-UTF-8 bytes stay as written. */
 export function decodePercentEscapes(text: string): string {
-  return (
-    tryDecode(text) ??
-    text.replace(UTF8_SEQUENCE_PATTERN, (sequence) => tryDecode(sequence) ?? sequence)
-  );
+  return text.replace(UTF8_RUN_PATTERN, decodeURIComponent);
 }
 
 export function encodeWhitespace(text: string): string {

@@ -12,6 +12,8 @@ export interface UrlParam {
 }
 
 export interface UrlWithParams extends UrlParts {
+  /** `href` with a lower-case host, a path, and no userinfo or port, for matching patterns. */
+  normalizedHref: string;
   queryParams: UrlParam[];
   /** Empty unless the fragment is a `key=value` list. */
   fragmentParams: UrlParam[];
@@ -44,17 +46,47 @@ function findTextDirective(hash: string): number {
   return index === -1 ? hash.length : index;
 }
 
+/** Lists the fields one by one because an object spread is several times slower without a JIT. */
+function createUrl(
+  base: UrlParts,
+  search: string,
+  hash: string,
+  queryParams: UrlParam[],
+  fragmentParams: UrlParam[],
+): UrlWithParams {
+  const { origin, scheme, hostname, path } = base;
+  const isUnchanged = search === base.search && hash === base.hash;
+  const href = isUnchanged ? base.href : origin + path + search + hash;
+  const isNormalized = origin === scheme + hostname && path !== '';
+  const normalizedHref = isNormalized ? href : scheme + hostname + (path || '/') + search + hash;
+  return {
+    href,
+    normalizedHref,
+    origin,
+    scheme,
+    hostname,
+    path,
+    search,
+    hash,
+    queryParams,
+    fragmentParams,
+  };
+}
+
 export function parseUrlWithParams(href: string): UrlWithParams | null {
   const url = parseUrl(href);
   if (!url) return null;
-  const hasFragmentParams = url.hash !== '' && KEY_VALUE_FRAGMENT_PATTERN.test(url.hash);
-  return {
-    ...url,
-    queryParams: splitParams(url.search),
-    fragmentParams: hasFragmentParams
-      ? splitParams(url.hash.slice(0, findTextDirective(url.hash)))
-      : [],
-  };
+  const { search, hash } = url;
+  const hasFragmentParams = hash !== '' && KEY_VALUE_FRAGMENT_PATTERN.test(hash);
+  const fragmentParams = hasFragmentParams
+    ? splitParams(hash.slice(0, findTextDirective(hash)))
+    : [];
+  return createUrl(url, search, hash, splitParams(search), fragmentParams);
+}
+
+/** Returns the query parameters, then the fragment parameters. */
+export function listParams({ queryParams, fragmentParams }: UrlWithParams): readonly UrlParam[] {
+  return fragmentParams.length === 0 ? queryParams : queryParams.concat(fragmentParams);
 }
 
 /** Returns the value as written, or an empty string for a valueless key. */
@@ -70,8 +102,7 @@ export function removeQueryParams(
 ): UrlWithParams {
   const queryParams = url.queryParams.filter((param) => !shouldRemove(param));
   if (queryParams.length === url.queryParams.length) return url;
-  const search = joinParams('?', queryParams);
-  return { ...url, href: url.origin + url.path + search + url.hash, search, queryParams };
+  return createUrl(url, joinParams('?', queryParams), url.hash, queryParams, url.fragmentParams);
 }
 
 /** Returns `url` itself if `shouldRemove` selects no fragment parameter. */
@@ -79,10 +110,11 @@ export function removeFragmentParams(
   url: UrlWithParams,
   shouldRemove: (param: UrlParam) => boolean,
 ): UrlWithParams {
+  if (url.fragmentParams.length === 0) return url;
   const fragmentParams = url.fragmentParams.filter((param) => !shouldRemove(param));
   if (fragmentParams.length === url.fragmentParams.length) return url;
   const keptParams = joinParams('#', fragmentParams);
   const textDirective = url.hash.slice(findTextDirective(url.hash));
   const hash = textDirective === '' ? keptParams : (keptParams || '#') + textDirective;
-  return { ...url, href: url.origin + url.path + url.search + hash, hash, fragmentParams };
+  return createUrl(url, url.search, hash, url.queryParams, fragmentParams);
 }

@@ -1,3 +1,5 @@
+import { isValidHostname } from './hostnameSyntax';
+
 export const MAX_URL_LENGTH = 8192;
 
 /** An http(s) URL split into raw substrings. Nothing is decoded or re-encoded. */
@@ -18,15 +20,17 @@ export interface UrlParts {
 
 // A backslash is invalid in the authority because browsers read it as the start of the path.
 const ORIGIN_PATTERN =
-  /^(https?:\/\/)(?:[^/?#\\]*@)?([\w\u00a1-\uffff-]+(?:\.[\w\u00a1-\uffff-]+)*|\[[\da-f:.]+\])\.?(?::(\d{0,5}))?(?=[/?#]|$)/i;
-const WHITESPACE_OR_CONTROL_PATTERN = /[\s\0-\x1f\x7f]/;
+  /^(https?:\/\/)(?:[^/?#\\]*@)??([\w\u00a1-\uffff-]+(?:\.[\w\u00a1-\uffff-]+)*|\[[\da-f:.]+\])\.?(?::(\d{0,5}))?(?=[/?#]|$)/i;
+const PRINTABLE_PATTERN = /^[^\s\0-\x1f\x7f]*$/;
 const MAX_PORT = 65535;
 
 /** Returns null unless `href` is exactly one http(s) URL of at most `MAX_URL_LENGTH` characters. */
 export function parseUrl(href: string): UrlParts | null {
-  if (href.length > MAX_URL_LENGTH || WHITESPACE_OR_CONTROL_PATTERN.test(href)) return null;
+  if (href.length > MAX_URL_LENGTH || !PRINTABLE_PATTERN.test(href)) return null;
   const match = ORIGIN_PATTERN.exec(href);
-  if (!match || Number(match[3]) > MAX_PORT) return null;
+  if (!match || (match[3] && Number(match[3]) > MAX_PORT)) return null;
+  const hostname = (match[2] ?? '').toLowerCase();
+  if (!isValidHostname(hostname)) return null;
 
   const origin = match[0];
   const hashIndex = href.indexOf('#');
@@ -37,7 +41,7 @@ export function parseUrl(href: string): UrlParts | null {
     href,
     origin,
     scheme: (match[1] ?? '').toLowerCase(),
-    hostname: (match[2] ?? '').toLowerCase(),
+    hostname,
     path: href.slice(origin.length, pathEnd),
     search: href.slice(pathEnd, searchEnd),
     hash: href.slice(searchEnd),

@@ -37,16 +37,10 @@ function getCompiledRule(rule: BuiltInRule): CompiledRule {
   return compiledRules.get(rule) ?? compileRule(rule);
 }
 
-/** Userinfo, port and letter case are dropped so that a pattern sees only the real host. */
-function normalizeUrl(url: UrlWithParams): string {
-  return url.scheme + url.hostname + (url.path || '/') + url.search + url.hash;
-}
-
 export function matchBuiltInRule(rule: BuiltInRule, url: UrlWithParams): RegExpExecArray | null {
   const { pattern, excludePattern } = getCompiledRule(rule);
-  const normalizedUrl = normalizeUrl(url);
-  const match = pattern.exec(normalizedUrl);
-  return match && !excludePattern?.test(normalizedUrl) ? match : null;
+  const match = pattern.exec(url.normalizedHref);
+  return match && !excludePattern?.test(url.normalizedHref) ? match : null;
 }
 
 function expandGroups(template: string, match: RegExpExecArray): string {

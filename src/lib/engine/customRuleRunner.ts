@@ -64,10 +64,12 @@ export class CustomRuleRunner {
   }
 
   private matchRule(rule: ExecutableRule, href: string): RegexMatch | null {
+    // Compilation happens once per rule, so it counts toward neither the limit nor the budget.
+    const regex = getCompiledPattern(rule);
     for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount += 1) {
       const startTime = this.getTime();
       const isExpired = (): boolean => this.getTime() - startTime >= REGEX_TIME_LIMIT_MS;
-      const match = execRegex(getCompiledPattern(rule), href, isExpired);
+      const match = execRegex(regex, href, isExpired);
       // Time past the limit was a pause and not evaluation, so the budget is not charged for it.
       this.elapsedMs += Math.min(this.getTime() - startTime, REGEX_TIME_LIMIT_MS);
       if (match !== TIMED_OUT) return match;

@@ -1,3 +1,5 @@
+import { escapeRegex } from '../../utils/escapeRegex';
+
 const WILDCARD = '*';
 
 /** Returns `utm_` for `utm_*`, and null for an exact key. */
@@ -9,5 +11,7 @@ export function getWildcardPrefix(keyPattern: string): string | null {
 export function createKeyMatcher(keyPatterns: readonly string[]): (key: string) => boolean {
   const exactKeys = new Set(keyPatterns);
   const prefixes = keyPatterns.map(getWildcardPrefix).filter((prefix) => prefix !== null);
-  return (key) => exactKeys.has(key) || prefixes.some((prefix) => key.startsWith(prefix));
+  if (prefixes.length === 0) return (key) => exactKeys.has(key);
+  const prefixPattern = new RegExp(`^(?:${prefixes.map(escapeRegex).join('|')})`);
+  return (key) => exactKeys.has(key) || prefixPattern.test(key);
 }

@@ -21,29 +21,45 @@ function isExcluded(chain: Chain, ruleSet: RuleSet): boolean {
   return ruleSet.excludedHosts.some((site) => isHostInSite(chain.url.hostname, site));
 }
 
-function runBuiltInRules(chain: Chain, ruleSet: RuleSet): PassResult {
+/** Returns true if one of `rules` moved the chain to a new destination. */
+function runUnwrapRules(chain: Chain, rules: readonly BuiltInRule[]): boolean {
+  return rules.some(
+    (rule) =>
+      rule.kind === 'unwrap' &&
+      !chain.isEnded &&
+      chain.advance(rule, applyBuiltInRule(rule, chain.url), true),
+  );
+}
+
+function runEditingRules(chain: Chain, rules: readonly BuiltInRule[]): ChainOutcome {
   const outcome: ChainOutcome = { protection: null, redirectRule: null };
   const initialUrl = chain.url;
-  // Detected on first use, because most rules change nothing and unwrapping ignores it.
+  // Detected on first use, because most rules change nothing.
   let protection: ProtectionReason | null | undefined;
 
-  for (const rule of ruleSet.builtInIndex.findCandidates(initialUrl)) {
-    if (chain.isEnded) break;
+  rules.forEach((rule) => {
+    if (rule.kind === 'unwrap' || chain.isEnded) return;
     const nextUrl = applyBuiltInRule(rule, chain.url);
-    if (rule.kind === 'unwrap') {
-      if (chain.advance(rule, nextUrl, true)) return RESTART;
-      continue;
-    }
-
     const isRedirect = rule.kind === 'followRedirect' && matchBuiltInRule(rule, chain.url) !== null;
-    if (!isRedirect && (!nextUrl || nextUrl.href === chain.url.href)) continue;
+    if (!isRedirect && (!nextUrl || nextUrl.href === chain.url.href)) return;
 
     if (protection === undefined) protection = detectProtection(initialUrl);
     if (isBlocked(rule, protection)) outcome.protection = protection;
     else if (isRedirect) outcome.redirectRule ??= { ruleId: rule.id, ruleName: rule.name };
     else chain.advance(rule, nextUrl, false);
-  }
+  });
   return outcome;
+}
+
+function runBuiltInRules(chain: Chain, ruleSet: RuleSet): PassResult {
+  const initialUrl = chain.url;
+  const rules = ruleSet.builtInIndex.findCandidates(initialUrl);
+  if (runUnwrapRules(chain, rules)) return RESTART;
+  const outcome = runEditingRules(chain, rules);
+  if (chain.url === initialUrl) return outcome;
+  // An edit can expose a site's target, as in `/out?fbclid=1&https://news.example/`.
+  const siteRules = rules.filter((rule) => rule.hosts.length > 0);
+  return runUnwrapRules(chain, siteRules) ? RESTART : outcome;
 }
 
 function runPass(chain: Chain, ruleSet: RuleSet, runner: CustomRuleRunner): PassResult {

@@ -1,4 +1,5 @@
 import { listHostSuffixes } from '../../utils/hostnames';
+import { listParams } from '../../utils/urlParams';
 import type { BuiltInRule } from '../rules/builtInRule';
 import { getWildcardPrefix } from './keyMatcher';
 import type { RuleIndex } from './types';
@@ -14,10 +15,13 @@ function appendRule(ruleMap: RuleMap, key: string, rule: BuiltInRule): void {
   else ruleMap.set(key, [rule]);
 }
 
-function collectRules(candidates: BuiltInRule[], rules: BuiltInRule[] | undefined): void {
-  rules?.forEach((rule) => {
-    if (!candidates.includes(rule)) candidates.push(rule);
-  });
+/** Inserts `rule` into `candidates`, which is sorted by `order`, unless it is there already. */
+function insertCandidate(candidates: BuiltInRule[], rule: BuiltInRule): void {
+  if (candidates.includes(rule)) return;
+  let index = candidates.length;
+  while (index > 0 && (candidates[index - 1] as BuiltInRule).order > rule.order) index -= 1;
+  if (index === candidates.length) candidates.push(rule);
+  else candidates.splice(index, 0, rule);
 }
 
 /**
@@ -43,20 +47,19 @@ export function createRuleIndex(rules: readonly BuiltInRule[]): RuleIndex {
   for (const rule of rules) {
     if (rule.hosts.length > 0) rule.hosts.forEach((host) => appendRule(rulesByHost, host, rule));
     else if (rule.kind === 'stripParams') indexByKeys(rule);
-    else unindexedRules.push(rule);
+    else insertCandidate(unindexedRules, rule);
   }
 
   return {
     findCandidates(url) {
       const candidates = unindexedRules.slice();
-      for (const suffix of listHostSuffixes(url.hostname)) {
-        collectRules(candidates, rulesByHost.get(suffix));
-      }
-      for (const { lowerCaseKey } of url.queryParams.concat(url.fragmentParams)) {
-        collectRules(candidates, rulesByKey.get(lowerCaseKey));
-        collectRules(candidates, rulesByPrefix.get(lowerCaseKey.slice(0, INDEXED_PREFIX_LENGTH)));
-      }
-      return candidates.sort((left, right) => left.order - right.order);
+      const addRule = (rule: BuiltInRule): void => insertCandidate(candidates, rule);
+      listHostSuffixes(url.hostname).forEach((host) => rulesByHost.get(host)?.forEach(addRule));
+      listParams(url).forEach(({ lowerCaseKey }) => {
+        rulesByKey.get(lowerCaseKey)?.forEach(addRule);
+        rulesByPrefix.get(lowerCaseKey.slice(0, INDEXED_PREFIX_LENGTH))?.forEach(addRule);
+      });
+      return candidates;
     },
   };
 }
