@@ -23,7 +23,10 @@ const KEY_VALUE_FRAGMENT_PATTERN = /^#[\w.%-]+=/;
 const TEXT_DIRECTIVE = ':~:';
 const ESCAPED_AMPERSAND_SUFFIX = 'amp;';
 
+const EMPTY_PARAM: UrlParam = { raw: '', key: '', lowerCaseKey: '' };
+
 function parseParam(raw: string): UrlParam {
+  if (raw === '') return EMPTY_PARAM;
   const separatorIndex = raw.indexOf('=');
   let key = separatorIndex === -1 ? raw : raw.slice(0, separatorIndex);
   if (key.includes('%')) key = decodePercentEscapes(key);

@@ -57,9 +57,8 @@ function runBuiltInRules(chain: Chain, ruleSet: RuleSet): PassResult {
   if (runUnwrapRules(chain, rules)) return RESTART;
   const outcome = runEditingRules(chain, rules);
   if (chain.url === initialUrl) return outcome;
-  // An edit can expose a site's target, as in `/out?fbclid=1&https://news.example/`.
-  const siteRules = rules.filter((rule) => rule.hosts.length > 0);
-  return runUnwrapRules(chain, siteRules) ? RESTART : outcome;
+  // An edit can expose a target, as in `/out?fbclid=1&https://news.example/`.
+  return runUnwrapRules(chain, rules) ? RESTART : outcome;
 }
 
 function runPass(chain: Chain, ruleSet: RuleSet, runner: CustomRuleRunner): PassResult {

@@ -50,13 +50,17 @@ export function createRuleIndex(rules: readonly BuiltInRule[]): RuleIndex {
     else insertCandidate(unindexedRules, rule);
   }
 
+  // One test rules out all of these rules for most URLs.
+  const unindexedPattern = new RegExp(unindexedRules.map((rule) => rule.pattern).join('|'), 'i');
+
   return {
     findCandidates(url) {
-      const candidates = unindexedRules.slice();
+      const candidates = unindexedPattern.test(url.normalizedHref) ? unindexedRules.slice() : [];
       const addRule = (rule: BuiltInRule): void => insertCandidate(candidates, rule);
       listHostSuffixes(url.hostname).forEach((host) => rulesByHost.get(host)?.forEach(addRule));
       listParams(url).forEach(({ lowerCaseKey }) => {
         rulesByKey.get(lowerCaseKey)?.forEach(addRule);
+        if (lowerCaseKey.length < INDEXED_PREFIX_LENGTH) return;
         rulesByPrefix.get(lowerCaseKey.slice(0, INDEXED_PREFIX_LENGTH))?.forEach(addRule);
       });
       return candidates;
