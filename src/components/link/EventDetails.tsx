@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useAppModel } from '../../hooks/useAppModel';
 import { getLinkStatus } from '../../lib/links/cleanedLink';
 import type { RewriteEvent } from '../../lib/links/cleanedLink';
-import { Column } from '../ui/layout';
+import { SPACING } from '../theme';
+import { Column, Row } from '../ui/layout';
 import { LeaveSiteAloneButton } from './LeaveSiteAloneButton';
 import { LinkNotice } from './LinkNotice';
 import { RemainingParams } from './RemainingParams';
@@ -16,10 +18,16 @@ export function EventDetails({ event }: { event: RewriteEvent }): ReactNode {
   return (
     <Column gap="md">
       <RewriteChain steps={event.steps} />
-      <ShorterLabel link={event} />
       <LinkNotice link={event} onExpand={() => void linkEvents.expand(event)} />
       {getLinkStatus(event) !== 'resolving' && <RemainingParams event={event} />}
-      <LeaveSiteAloneButton link={event} />
+      {event.steps.length > 0 && (
+        <Row wrap style={styles.footer}>
+          <ShorterLabel link={event} />
+          <LeaveSiteAloneButton link={event} />
+        </Row>
+      )}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ footer: { marginVertical: -SPACING.sm, rowGap: 0 } });

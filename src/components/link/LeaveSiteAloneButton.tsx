@@ -21,7 +21,6 @@ export function LeaveSiteAloneButton({ link }: { link: CleanedLink }): ReactNode
     toasts.show(`Links to ${site} will be left alone`, { label: 'Undo', onPress: undo });
   }
 
-  if (link.steps.length === 0) return null;
   return (
     <AppButton
       icon={isExcluded ? 'check' : 'hand-back-right-outline'}
@@ -33,7 +32,7 @@ export function LeaveSiteAloneButton({ link }: { link: CleanedLink }): ReactNode
   );
 }
 
-// The negative margins align the label with the surrounding text and keep the 48 dp target.
+// The negative margin aligns the label with the surrounding text.
 const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-start', marginLeft: -SPACING.md, marginVertical: -SPACING.sm },
+  button: { marginHorizontal: -SPACING.md },
 });

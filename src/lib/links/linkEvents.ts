@@ -74,13 +74,13 @@ export class LinkEvents {
       eventsById: { ...state.eventsById, [event.id]: event },
       lastCleanedId: isNewlyCleaned ? event.id : state.lastCleanedId,
     }));
-    if (isNewlyCleaned) {
-      this.countedIds.add(event.id);
-      toasts.reportFailure(dailyCount.increment(), "Couldn't update today's count.");
-    }
-    if (settings.value.keepLog) {
-      toasts.reportFailure(activity.save(event), "Couldn't save this link to Activity.");
-    }
+    if (isNewlyCleaned) this.countedIds.add(event.id);
+
+    const { keepLog } = settings.value;
+    toasts.reportFailure(
+      Promise.all([isNewlyCleaned && dailyCount.increment(), keepLog && activity.save(event)]),
+      keepLog ? "Couldn't save this link to Activity." : "Couldn't update today's count.",
+    );
     return event;
   }
 }

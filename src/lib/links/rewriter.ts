@@ -1,3 +1,4 @@
+import { formatCount } from '../../utils/text';
 import type { CustomRuleStore } from '../customRules/customRuleStore';
 import { rewriteUrl } from '../engine/rewriteUrl';
 import type { ExecutableRule, RewriteResult, Step } from '../engine/types';
@@ -87,7 +88,7 @@ export class Rewriter {
     const slowRules = customRules.value.filter((rule) => timedOutRuleIds.includes(rule.id));
     if (slowRules.length === 0) return;
     slowRules.forEach((rule) => this.timedOutRules.add(rule));
-    toasts.show(`Turned off for being too slow: ${slowRules.map((rule) => rule.name).join(', ')}`);
+    toasts.show(`${formatCount(slowRules.length, 'custom rule')} turned off: too slow`);
     toasts.reportFailure(customRules.disableAsTooSlow(timedOutRuleIds));
   }
 }

@@ -39,9 +39,14 @@ function createEntry(rule: BuiltInRule): SearchEntry {
   };
 }
 
+/** Names that start with a digit come after Z, as in a phone's contact list. */
+function moveDigitsLast(key: string): string {
+  return /^\d/.test(key) ? `~${key}` : key;
+}
+
 function sortEntries(entries: SearchEntry[], sort: RuleSort): SearchEntry[] {
   return entries
-    .map((entry) => ({ entry, key: SORT_KEY_GETTERS[sort](entry) }))
+    .map((entry) => ({ entry, key: moveDigitsLast(SORT_KEY_GETTERS[sort](entry)) }))
     .sort((left, right) => Number(left.key > right.key) - Number(left.key < right.key))
     .map(({ entry }) => entry);
 }

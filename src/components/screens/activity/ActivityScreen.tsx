@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { useAppModel, useSetting } from '../../../hooks/useAppModel';
+import { useLatestEvents } from '../../../hooks/useLinkEvents';
 import type { DrawerParams } from '../../navigation/routes';
 import { Screen, ScreenScrollView } from '../../shell/Screen';
 import { AppButton } from '../../ui/AppButton';
@@ -15,7 +16,7 @@ export function ActivityScreen({
   navigation,
   route,
 }: DrawerScreenProps<DrawerParams, 'Activity'>): ReactNode {
-  const events = useStore(useAppModel().activity.store);
+  const events = useLatestEvents(useStore(useAppModel().activity.store));
   const isLogOn = useSetting('keepLog');
   const [isConfirming, setIsConfirming] = useState(false);
   const highlightedEventId = route.params?.highlightedEventId;

@@ -41,7 +41,10 @@ export function RuleDefinition({ rule }: { rule: BuiltInRule }): ReactNode {
       <KeyList title="Removes" keys={rule.params} />
       <KeyList title="Keeps only" keys={rule.keepParams ?? []} />
       <CodeSection title="Pattern" code={rule.pattern} />
-      <CodeSection title="Replacement" code={rule.template} />
+      <CodeSection
+        title={rule.kind === 'unwrap' ? 'Destination' : 'Replacement'}
+        code={rule.template}
+      />
       <CodeSection title="Except" code={rule.excludePattern} />
     </Card>
   );

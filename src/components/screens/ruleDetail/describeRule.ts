@@ -15,7 +15,7 @@ export function describeRule(rule: BuiltInRule): string {
   switch (rule.kind) {
     case 'stripParams':
       return rule.keepParams
-        ? `On some pages of ${scope}, keeps only the parameters that the page needs and removes the rest.`
+        ? `On some pages of ${scope}, keeps only the parameters that the page needs, if any, and removes the rest.`
         : `Removes tracking parameters from links to ${scope}. The rest of the link stays as it is.`;
     case 'unwrap':
       return `Skips the redirect page on ${scope} and gives you the link it leads to. Nothing is sent anywhere.`;

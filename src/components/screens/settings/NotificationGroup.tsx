@@ -17,11 +17,7 @@ export function NotificationGroup(): ReactNode {
     <RowGroup title="Notifications">
       <SwitchRow
         label="Show notifications"
-        description={
-          isBlocked
-            ? 'Blocked in system settings'
-            : 'Confirms each cleaned link, without showing it.'
-        }
+        description={isBlocked ? 'Blocked in system settings' : 'Silent, and never shows the link.'}
         descriptionColor={isBlocked ? 'warning' : undefined}
         value={notify && permission === 'granted'}
         disabled={isBlocked}

@@ -1,0 +1,27 @@
+import { defineConfig } from '@playwright/test';
+import { sync as findExecutable } from 'which';
+
+const PORT = 8099;
+
+export default defineConfig({
+  testDir: 'e2e',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  fullyParallel: true,
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${PORT}`,
+    viewport: { width: 390, height: 844 },
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findExecutable('chromium') },
+  },
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: 'screenshots/capture.ts', use: { deviceScaleFactor: 2 } },
+  ],
+  webServer: {
+    command: `npm run dev -- --port ${PORT} --no-dev --minify`,
+    port: PORT,
+    env: { CI: 'true', BROWSER: 'none', EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+    timeout: 180_000,
+  },
+});
