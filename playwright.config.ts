@@ -16,6 +16,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'bench', testMatch: 'bench/measureScreens.ts' },
     { name: 'screenshots', testMatch: 'screenshots/capture.ts', use: { deviceScaleFactor: 2 } },
   ],
   webServer: {

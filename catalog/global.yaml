@@ -20,10 +20,13 @@ global/utm:
         web.archive.org archive.{today,ph,is,li,md,vn,fo} wayback.archive-it.org
         megalodon.jp gyo.tc warp.ndl.go.jp
     # These sites read UTM keys as download keys or sign-in state.
-    - { hosts: transfernow.net, path: '/(?:[a-z]{2}/)?(?:dltransfer|cld|bld)' }
-    - { hosts: sendgb.com, path: '/(?:[a-z]{2}/)?(?:upload|download)' }
+    - { hosts: transfernow.net, path: '/(?:[a-z]{2}/[a-z]|dltransfer|cld|bld)' }
+    - { hosts: sendgb.com, path: '/(?:[a-z]{2}/|upload|download)' }
     - { hosts: uploadnow.io, path: '/(?:[a-z]{2}/)?share' }
     - { hosts: app.plex.tv, path: /auth }
+    # These redirectors fail without their UTM keys.
+    - { hosts: redirects.tradedoubler.com rd.bizrate.com reddit.app.link }
+    - { path: '/r/\?id=' }
   example: https://shop.example/item?id=5&utm_source=mail&utm_medium=email
 
 global/facebook:

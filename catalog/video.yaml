@@ -55,6 +55,13 @@ netflix.com:
   strip: s trkid trackId tctx trg shareType shareUuid unifiedEntityIdEncoded source clip
   example: https://www.netflix.com/us/title/80057281?s=i&trkid=258593161&vlang=en
 
+netflix.com/title:
+  name: Netflix title link
+  # On a watch page, `t` is the start time.
+  path: '/(?:[a-z]{2}(?:-[a-z]{2})?/)?title/'
+  strip: t
+  example: https://www.netflix.com/title/80057281?t=cp&vlang=en
+
 disneyplus.com:
   name: Disney+
   strip: cid sharesource distributionPartner

@@ -7,6 +7,7 @@ export type UnorderedRule = Omit<BuiltInRule, 'order'>;
 
 const GLOBAL_ID_PREFIX = 'global';
 export const SCHEME_PATTERN = '^https?://';
+const ANY_SUBDOMAIN_PATTERN = '(?:[^/]+\\.)?';
 const EXAMPLE_DESTINATION = 'https://news.example/story';
 /** One path segment, which leaves out a shortener's home page and its nested pages. */
 const SHORT_LINK_PATH = '/[^/?#]+/?(?:[?#]|$)';
@@ -32,8 +33,16 @@ function buildHostPattern(hosts: string[]): string {
 /** The pattern for everything after the scheme. */
 function buildScopePattern(hosts: string[], path: string | undefined, subdomains = true): string {
   if (hosts.length === 0) return path === undefined ? '' : `[^/]+${path}`;
-  const subdomainPattern = subdomains ? '(?:[^/]+\\.)?' : '(?:www\\.)?';
+  const subdomainPattern = subdomains ? ANY_SUBDOMAIN_PATTERN : '(?:www\\.)?';
   return subdomainPattern + buildHostPattern(hosts) + (path ?? '/');
+}
+
+/** The scopes with hosts share one subdomain prefix, so the engine scans the hostname once. */
+function buildExcludePattern(scopes: NonNullable<Entry['except']>): string {
+  const hostPatterns = scopes.flatMap(({ hosts, path = '/' }) => (hosts ? [buildHostPattern(hosts) + path] : []));
+  const patterns = scopes.filter(({ hosts }) => !hosts).map(({ path }) => buildScopePattern([], path));
+  if (hostPatterns.length > 0) patterns.unshift(ANY_SUBDOMAIN_PATTERN + joinAlternatives(hostPatterns));
+  return SCHEME_PATTERN + joinAlternatives(patterns);
 }
 
 function getKind(entry: Entry): RuleKind {
@@ -75,7 +84,6 @@ export function compileEntry(id: string, entry: Entry): UnorderedRule {
   const subdomains = entry.subdomains ?? kind !== 'followRedirect';
   const path = entry.path ?? (kind === 'followRedirect' ? SHORT_LINK_PATH : undefined);
   const [unwrapParam = null, ...fallbackUnwrapParams] = entry.unwrap ?? [];
-  const exclusions = entry.except?.map((scope) => buildScopePattern(scope.hosts ?? [], scope.path));
 
   return {
     id,
@@ -89,7 +97,7 @@ export function compileEntry(id: string, entry: Entry): UnorderedRule {
     template: entry.rewrite ?? entry.target ?? null,
     example: entry.example ?? buildExample(entry, kind, hosts[0] ?? 'shop.example'),
     hosts,
-    excludePattern: exclusions && SCHEME_PATTERN + joinAlternatives(exclusions),
+    excludePattern: entry.except && buildExcludePattern(entry.except),
     keepParams: entry.keep,
     fallbackUnwrapParams: fallbackUnwrapParams.length > 0 ? fallbackUnwrapParams : undefined,
     decoders: entry.decode,

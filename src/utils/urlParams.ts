@@ -1,5 +1,5 @@
 import { decodePercentEscapes } from './percentEncoding';
-import { parseUrl } from './urlParts';
+import { MAX_URL_LENGTH, parseUrl } from './urlParts';
 import type { UrlParts } from './urlParts';
 
 /** One `&`-separated piece of a query or fragment. */
@@ -40,8 +40,9 @@ function splitParams(component: string): UrlParam[] {
 }
 
 function joinParams(prefix: '?' | '#', params: UrlParam[]): string {
-  if (params.every((param) => param.raw === '')) return '';
-  return prefix + params.map((param) => param.raw).join('&');
+  const text = params.map((param) => param.raw).join('&');
+  const hasOnlySeparators = text.length < Math.max(params.length, 1);
+  return hasOnlySeparators ? '' : prefix + text;
 }
 
 function findTextDirective(hash: string): number {
@@ -85,6 +86,17 @@ export function parseUrlWithParams(href: string): UrlWithParams | null {
     ? splitParams(hash.slice(0, findTextDirective(hash)))
     : [];
   return createUrl(url, search, hash, splitParams(search), fragmentParams);
+}
+
+/**
+ * A destination without a fragment takes that of `source`, as it does in a browser redirect.
+ * Returns null if the result would exceed the length limit.
+ */
+export function inheritFragment(destination: UrlWithParams, source: UrlWithParams): UrlWithParams | null {
+  if (destination.hash !== '' || source.hash.length <= 1) return destination;
+  if (destination.href.length + source.hash.length > MAX_URL_LENGTH) return null;
+  const { search, queryParams } = destination;
+  return createUrl(destination, search, source.hash, queryParams, source.fragmentParams);
 }
 
 /** Returns the query parameters, then the fragment parameters. */

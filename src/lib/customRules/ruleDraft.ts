@@ -2,8 +2,8 @@ import * as v from 'valibot';
 
 import { formatNumber } from '../../utils/text';
 import { CUSTOM_RULE_ACTIONS } from '../engine/types';
-import { compileRegex } from '../regex/compileRegex';
 import type { CompiledRegex } from '../regex/compileRegex';
+import { getCompiledRegex } from '../regex/regexCache';
 import { findUnknownGroupReference } from '../regex/template';
 
 export const MAX_NAME_LENGTH = 60;
@@ -48,7 +48,7 @@ export function compileDraftPattern(
   if (draft.pattern === '') return 'Enter a pattern';
   if (draft.pattern.length > MAX_FIELD_LENGTH) return describeLimit(MAX_FIELD_LENGTH);
   try {
-    return compileRegex(draft.pattern, draft.caseInsensitive);
+    return getCompiledRegex(draft.pattern, draft.caseInsensitive);
   } catch (error) {
     return `Invalid expression: ${(error as Error).message}`;
   }

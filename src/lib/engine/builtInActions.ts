@@ -83,7 +83,7 @@ export function applyBuiltInRule(rule: BuiltInRule, url: UrlWithParams): UrlWith
     }
     case 'unwrap': {
       const destination = findDestination(rule, url, match);
-      return destination && stripParams(rule, destination);
+      return destination && rule.params.length > 0 ? stripParams(rule, destination) : destination;
     }
     case 'followRedirect':
       return null;

@@ -1,9 +1,8 @@
 import { parseUrlWithParams, removeQueryParams } from '../../utils/urlParams';
 import type { UrlWithParams } from '../../utils/urlParams';
-import { compileRegex } from '../regex/compileRegex';
-import type { CompiledRegex } from '../regex/compileRegex';
 import { execRegex, TIMED_OUT } from '../regex/execRegex';
 import type { RegexMatch } from '../regex/execRegex';
+import { getCompiledRegex } from '../regex/regexCache';
 import { replaceMatch } from '../regex/template';
 import { createKeyMatcher } from './keyMatcher';
 import type { ExecutableRule } from './types';
@@ -14,17 +13,6 @@ export const CHAIN_TIME_BUDGET_MS = 200;
 
 /** A second attempt keeps one garbage-collection pause or suspension from condemning a rule. */
 const MAX_ATTEMPT_COUNT = 2;
-
-const compiledPatterns = new WeakMap<ExecutableRule, CompiledRegex>();
-
-function getCompiledPattern(rule: ExecutableRule): CompiledRegex {
-  let regex = compiledPatterns.get(rule);
-  if (!regex) {
-    regex = compileRegex(rule.pattern, rule.caseInsensitive);
-    compiledPatterns.set(rule, regex);
-  }
-  return regex;
-}
 
 function applyAction(
   rule: ExecutableRule,
@@ -65,7 +53,7 @@ export class CustomRuleRunner {
 
   private matchRule(rule: ExecutableRule, href: string): RegexMatch | null {
     // Compilation happens once per rule, so it counts toward neither the limit nor the budget.
-    const regex = getCompiledPattern(rule);
+    const regex = getCompiledRegex(rule.pattern, rule.caseInsensitive);
     for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount += 1) {
       const startTime = this.getTime();
       const isExpired = (): boolean => this.getTime() - startTime >= REGEX_TIME_LIMIT_MS;

@@ -1,5 +1,5 @@
 import { encodeWhitespace } from '../../utils/percentEncoding';
-import { getParamValue, parseUrlWithParams } from '../../utils/urlParams';
+import { getParamValue, inheritFragment, parseUrlWithParams } from '../../utils/urlParams';
 import type { UrlParam, UrlWithParams } from '../../utils/urlParams';
 import { decodeTarget } from './decoders';
 
@@ -14,12 +14,6 @@ export function decodeDestination(
   return decodedTarget === null ? null : parseUrlWithParams(encodeWhitespace(decodedTarget.trim()));
 }
 
-/** A destination without a fragment inherits `hash`, as it does in a browser redirect. */
-export function inheritFragment(destination: UrlWithParams, hash: string): UrlWithParams | null {
-  if (destination.hash !== '' || hash.length <= 1) return destination;
-  return parseUrlWithParams(destination.href + hash);
-}
-
 /** Returns the destination held by the first query or fragment parameter that `isTarget` selects. */
 export function unwrapParam(
   url: UrlWithParams,
@@ -30,5 +24,5 @@ export function unwrapParam(
   const param = queryParam ?? url.fragmentParams.find(isTarget);
   const destination = param && decodeDestination(getParamValue(param), decoderNames);
   if (!destination) return null;
-  return queryParam ? inheritFragment(destination, url.hash) : destination;
+  return queryParam ? inheritFragment(destination, url) : destination;
 }

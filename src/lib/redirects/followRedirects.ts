@@ -1,9 +1,8 @@
 import { encodeWhitespace } from '../../utils/percentEncoding';
-import { parseUrlWithParams } from '../../utils/urlParams';
+import { inheritFragment, parseUrlWithParams } from '../../utils/urlParams';
 import type { UrlWithParams } from '../../utils/urlParams';
 import { detectProtection } from '../engine/protection';
 import type { RewriteResult, RuleReference, Step } from '../engine/types';
-import { inheritFragment } from '../engine/unwrap';
 import { REDIRECT_TIMEOUT_MS } from '../services';
 import type { RedirectResolver } from '../services';
 
@@ -55,7 +54,7 @@ async function followHop(
   const requestUrl = `https://${url.hostname}${url.path}${url.search}`;
   const { location } = await context.resolver.resolve(requestUrl, signal);
   const target = location ? resolveLocation(location, requestUrl) : null;
-  const destination = target && inheritFragment(target, url.hash);
+  const destination = target && inheritFragment(target, url);
   if (!destination) return null;
 
   const step = { ruleId, ruleName, before: url.href, after: destination.href };
