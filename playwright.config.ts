@@ -22,7 +22,7 @@ export default defineConfig({
   webServer: {
     command: `npm run dev -- --port ${PORT} --no-dev --minify`,
     port: PORT,
-    env: { CI: 'true', BROWSER: 'none', EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+    env: { CI: 'true', BROWSER: 'none', EXPO_UNSTABLE_HEADLESS: '1' },
     timeout: 180_000,
   },
 });

@@ -70,6 +70,18 @@ test('scrolling reaches the last of many rules', async ({ page }) => {
   }).toPass({ timeout: 30_000 });
 });
 
+test('the Library stays virtualized while other screens cover it', async ({ page }) => {
+  const rows = page.getByTestId('library-row');
+  await app.launch();
+  await app.openScreen('Library');
+  await rows.first().click();
+  await app.press('Back');
+  await app.openScreen('Home');
+  await app.openScreen('Library');
+  await expect(rows.first()).toBeVisible();
+  expect(await rows.count()).toBeLessThan(60);
+});
+
 test('visiting every screen sends no outbound request', async ({ page, baseURL }) => {
   const requestUrls: string[] = [];
   page.on('request', (request) => requestUrls.push(request.url()));

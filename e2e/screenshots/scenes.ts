@@ -112,7 +112,7 @@ export const SCENES: Record<string, (app: AppDriver, capture: Capture) => Promis
     await capture('search');
     await app.press(/^YouTube Strip/);
     await capture('detail');
-    await capture('detail-definition', 'Pattern');
+    await capture('detail-definition', /^\^https/);
     await app.fill('Test link', 'hello');
     await capture('test-invalid', "That isn't a web link");
     await app.fill('Test link', CLEAN_URL);

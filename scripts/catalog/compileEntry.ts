@@ -39,9 +39,14 @@ function buildScopePattern(hosts: string[], path: string | undefined, subdomains
 
 /** The scopes with hosts share one subdomain prefix, so the engine scans the hostname once. */
 function buildExcludePattern(scopes: NonNullable<Entry['except']>): string {
-  const hostPatterns = scopes.flatMap(({ hosts, path = '/' }) => (hosts ? [buildHostPattern(hosts) + path] : []));
-  const patterns = scopes.filter(({ hosts }) => !hosts).map(({ path }) => buildScopePattern([], path));
-  if (hostPatterns.length > 0) patterns.unshift(ANY_SUBDOMAIN_PATTERN + joinAlternatives(hostPatterns));
+  const hostPatterns = scopes.flatMap(({ hosts, path = '/' }) =>
+    hosts ? [buildHostPattern(hosts) + path] : [],
+  );
+  const patterns = scopes
+    .filter(({ hosts }) => !hosts)
+    .map(({ path }) => buildScopePattern([], path));
+  if (hostPatterns.length > 0)
+    patterns.unshift(ANY_SUBDOMAIN_PATTERN + joinAlternatives(hostPatterns));
   return SCHEME_PATTERN + joinAlternatives(patterns);
 }
 

@@ -18,8 +18,8 @@ export function useLastCleanedEvent(): RewriteEvent | undefined {
   const eventSinceLaunch = useStore(linkEvents.store, ({ eventsById, lastCleanedId }) =>
     lastCleanedId === null ? undefined : eventsById[lastCleanedId],
   );
-  const loggedEvent = useStore(activity.store, (events) =>
-    events.find((event) => getLinkStatus(event) === 'cleaned'),
+  return useStore(
+    activity.store,
+    (events) => eventSinceLaunch ?? events.find((event) => getLinkStatus(event) === 'cleaned'),
   );
-  return eventSinceLaunch ?? loggedEvent;
 }

@@ -5,7 +5,7 @@ import { setRedirectStatus, toCleanedLink } from '../lib/links/cleanedLink';
 import type { CleanedLink } from '../lib/links/cleanedLink';
 import { useAppModel } from './useAppModel';
 
-export const TEST_DEBOUNCE_MS = 300;
+const TEST_DEBOUNCE_MS = 300;
 
 export type RuleTestResult =
   | { status: 'empty' | 'invalid' }

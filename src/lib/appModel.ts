@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { Banner } from './clipboard/banner';
 import { ClipboardCleaner } from './clipboard/clipboardCleaner';
 import { ClipboardGuard } from './clipboard/clipboardGuard';
 import { ClipboardMonitor } from './clipboard/clipboardMonitor';
@@ -104,6 +105,7 @@ export class AppModel {
     const subscriptions = [
       this.services.intents.subscribe((intent) => this.handleIntent(intent)),
       this.services.lifecycle.subscribe((state) => this.handleLifecycle(state)),
+      this.cleaner.banner.subscribe((banner, previous) => this.handleBanner(banner, previous)),
       this.monitor.start(),
     ];
     this.monitor.setMonitoring(this.settings.value.monitorOnLaunch);
@@ -116,24 +118,30 @@ export class AppModel {
   }
 
   closeShare(): void {
-    if (!this.share.getState()) return;
     this.share.setState(null, true);
-    void this.monitor.resume();
   }
 
   private handleIntent(intent: AppIntent): void {
     if (intent.type === 'cleanNow') {
-      this.share.setState(null, true);
+      this.closeShare();
       this.monitor.requestClean();
       return;
     }
-    this.monitor.suspend();
+    this.monitor.requestSkip();
     const content = cleanText(this.linkEvents, intent.text, 'share');
     this.share.setState({ id: this.services.system.createUuid(), content }, true);
   }
 
   private handleLifecycle(state: LifecycleState): void {
     if (state === 'focused') void this.notifier.refreshPermission();
-    if (state === 'background') void this.ruleDeletion.commit();
+    if (state !== 'background') return;
+    void this.ruleDeletion.commit();
+    if (!this.share.getState()) this.reader.resetSkippedClip();
+  }
+
+  /** A share sheet left open from an earlier visit must not hide a newly cleaned link. */
+  private handleBanner(banner: Banner | null, previousBanner: Banner | null): void {
+    const previousEventId = previousBanner?.type === 'link' ? previousBanner.event.id : null;
+    if (banner?.type === 'link' && banner.event.id !== previousEventId) this.closeShare();
   }
 }

@@ -29,8 +29,11 @@ function measureLink(text: string): number {
   return remainder.includes('://') ? length : length + remainder.length;
 }
 
-/** Finds the http(s) links in `text`. Sentence punctuation after a link is not part of it. */
-export function findLinks(text: string): LinkRange[] {
+/**
+ * Finds the first `maxCount` http(s) links in `text`. Sentence punctuation after a link is not
+ * part of it.
+ */
+export function findLinks(text: string, maxCount: number): LinkRange[] {
   if (parseUrl(text) && !SEPARATOR_PATTERN.test(text)) {
     return [{ start: 0, end: text.length }];
   }
@@ -38,6 +41,7 @@ export function findLinks(text: string): LinkRange[] {
   // linkify-it's own scan skips a link that directly follows a letter, as is usual in CJK text.
   const ranges: LinkRange[] = [];
   for (const { index: start } of text.matchAll(SCHEME_PATTERN)) {
+    if (ranges.length === maxCount) break;
     if (start < (ranges.at(-1)?.end ?? 0)) continue;
     const length = measureLink(text.slice(start));
     if (length > 0) ranges.push({ start, end: start + length });
@@ -47,5 +51,5 @@ export function findLinks(text: string): LinkRange[] {
 
 /** True if the whole of `text` is one valid link. */
 export function isSingleLink(text: string): boolean {
-  return parseUrl(text) !== null && findLinks(text)[0]?.end === text.length;
+  return parseUrl(text) !== null && findLinks(text, 1)[0]?.end === text.length;
 }

@@ -92,7 +92,10 @@ export function parseUrlWithParams(href: string): UrlWithParams | null {
  * A destination without a fragment takes that of `source`, as it does in a browser redirect.
  * Returns null if the result would exceed the length limit.
  */
-export function inheritFragment(destination: UrlWithParams, source: UrlWithParams): UrlWithParams | null {
+export function inheritFragment(
+  destination: UrlWithParams,
+  source: UrlWithParams,
+): UrlWithParams | null {
   if (destination.hash !== '' || source.hash.length <= 1) return destination;
   if (destination.href.length + source.hash.length > MAX_URL_LENGTH) return null;
   const { search, queryParams } = destination;

@@ -82,6 +82,18 @@ describe('the Rule Editor', () => {
     expect(getSwitchValue('Use Mobile to desktop')).toBe(true);
   });
 
+  test.each([
+    ['Remove', 'Parameters to remove', 'https://old.example/'],
+    ['Unwrap', 'Parameter that holds the link', DESTINATION_URL],
+  ])('switches the action to %s', async (segment, fieldLabel, expectedResult) => {
+    await openMyRules([createDraft()]);
+    await press('Rule');
+    await settle(() => fireEvent.press(screen.getByRole('radio', { name: segment })));
+    await fillField(fieldLabel, 'to');
+    await fillField('Test link', `https://old.example/?to=${DESTINATION_URL}`);
+    expect(screen.getByTestId('test-result')).toHaveTextContent(expectedResult);
+  });
+
   test('saves an edit in place', async () => {
     const phone = await openMyRules(createDrafts(2));
     await press('Rule 0');

@@ -35,6 +35,14 @@ test('Share onward passes the cleaned text with its title', async () => {
   expect(phone.system.calls.getState()).toContain(`shareText Teapot\n${CLEAN_URL}`);
 });
 
+test('links past the first page are cleaned, and shown on request', async () => {
+  const phone = await renderApp();
+  await shareText(phone, `${DIRTY_URL} `.repeat(4));
+  await press('Copy', 'Show more links');
+  expect(phone.clipboard.text).toBe(`${CLEAN_URL} `.repeat(4).trim());
+  expect(screen.getByText('Link 4 of 4')).toBeOnTheScreen();
+});
+
 test('text without a link offers only Close', async () => {
   const phone = await renderApp();
   await shareText(phone, 'hello');
@@ -70,6 +78,13 @@ test('monitoring resumes after Close', async () => {
   const phone = await renderApp();
   await shareText(phone, DESTINATION_URL);
   await press('Close');
+  await copyInOtherApp(phone, DIRTY_URL);
+  expect(screen.getByText('Link cleaned by 2 rules')).toBeOnTheScreen();
+});
+
+test('a link copied after leaving the sheet open is cleaned on return', async () => {
+  const phone = await renderApp();
+  await shareText(phone, DESTINATION_URL);
   await copyInOtherApp(phone, DIRTY_URL);
   expect(screen.getByText('Link cleaned by 2 rules')).toBeOnTheScreen();
 });

@@ -33,7 +33,12 @@ export function TextResult({ content }: { content: CleanedText }): ReactNode {
           <EventDetails event={event} />
         </Column>
       ))}
-      {visibleCount < events.length && (<AppButton label="Show more links" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />)}
+      {visibleCount < events.length && (
+        <AppButton
+          label="Show more links"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
     </Column>
   );
 }

@@ -1,4 +1,5 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
+import { useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { ActivityScreen } from '../screens/activity/ActivityScreen';
@@ -13,11 +14,19 @@ import type { DrawerParams } from './routes';
 const Drawer = createDrawerNavigator<DrawerParams>();
 const DRAWER_WIDTH = 280;
 
+/** Unmounts the destinations that are not showing, except Home, which may hold typed text. */
+function DestinationLayout({ children }: { children: ReactNode }): ReactNode {
+  const { name } = useRoute();
+  const isCurrent = useNavigationState((state) => state.routes[state.index]?.name === name);
+  return isCurrent || name === 'Home' ? children : null;
+}
+
 export function MainDrawer(): ReactNode {
   const colors = useColors();
   return (
     <Drawer.Navigator
       drawerContent={(props) => <DrawerContent {...props} />}
+      screenLayout={({ children }) => <DestinationLayout>{children}</DestinationLayout>}
       screenOptions={{
         headerShown: false,
         drawerType: 'front',

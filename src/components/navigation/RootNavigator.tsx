@@ -43,6 +43,8 @@ export function RootNavigator(): ReactNode {
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
+          // A detached list can measure its rows as empty and then mount all of them.
+          detachPreviousScreen: false,
           cardStyle: { flex: 1 },
           animation: isMotionReduced ? 'none' : 'default',
         }}

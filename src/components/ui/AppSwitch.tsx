@@ -13,6 +13,12 @@ export interface AppSwitchProps {
 
 export function AppSwitch({ label, onChange, ...props }: AppSwitchProps): ReactNode {
   return (
-    <Switch {...props} accessibilityLabel={label} onValueChange={onChange} hitSlop={SPACING.md} />
+    <Switch
+      {...props}
+      accessibilityLabel={label}
+      onValueChange={onChange}
+      hitSlop={SPACING.md}
+      style={{ opacity: props.disabled ? 0.5 : 1 }}
+    />
   );
 }

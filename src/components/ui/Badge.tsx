@@ -17,5 +17,10 @@ export function Badge({ label, tone }: { label: string; tone: Tone }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  badge: { borderRadius: RADIUS.chip, paddingHorizontal: SPACING.sm, paddingVertical: 1 },
+  badge: {
+    flexShrink: 1,
+    borderRadius: RADIUS.chip,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 1,
+  },
 });

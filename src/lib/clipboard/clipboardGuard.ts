@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { hashText } from '../../utils/text';
+import { MAX_URL_LENGTH } from '../../utils/urlParts';
 import type { ClipboardService } from '../services';
 import { PersistedValue } from '../storage/persistedValue';
 import { createValueParser } from '../storage/recordParsers';
@@ -52,7 +53,8 @@ export class ClipboardGuard {
   }
 
   isWrittenValue(text: string): boolean {
-    return this.lastProcessed.writtenHash === hashText(text);
+    // A longer clip is never processed, and hashing a whole document would block the UI.
+    return text.length <= MAX_URL_LENGTH && this.lastProcessed.writtenHash === hashText(text);
   }
 
   markProcessed(token: string): Promise<void> {

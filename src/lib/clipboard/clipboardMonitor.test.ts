@@ -194,6 +194,14 @@ describe('a "clean now" intent', () => {
     expect(model.cleaner.banner.getState()).toMatchObject(expectedBanner);
   });
 
+  test('keeps the outcome of a poll that came first', async () => {
+    const { phone, model, copyInOtherApp } = await startModel();
+    await copyInOtherApp(DIRTY_URL);
+    phone.intents.send({ type: 'cleanNow' });
+    await runPolls();
+    expect(model.cleaner.banner.getState()).toMatchObject({ event: { original: DIRTY_URL } });
+  });
+
   test('waits for focus and cleans once', async () => {
     const { phone } = await startModel({ settings: { monitorOnLaunch: false } });
     phone.lifecycle.setState('inactive');

@@ -9,8 +9,8 @@ export const POLL_INTERVAL_MS = 1500;
 export class ClipboardMonitor {
   readonly isMonitoring = createStore<boolean>(() => false);
   private isChecking = false;
-  private isCleanRequested = false;
-  private isSuspended = false;
+  /** Replaces the next check that has focus, because Android gives no token without it. */
+  private pendingRequest: 'clean' | 'skip' | null = null;
   private pollTimer: ReturnType<typeof setInterval> | undefined;
 
   constructor(
@@ -35,25 +35,18 @@ export class ClipboardMonitor {
 
   /** Cleans once, as soon as the app has focus, even with monitoring off. */
   requestClean(): void {
-    this.isCleanRequested = true;
-    this.isSuspended = false;
+    this.pendingRequest = 'clean';
     void this.check();
   }
 
-  /** Stops all reads while the share sheet is open. */
-  suspend(): void {
-    this.isSuspended = true;
-  }
-
-  /** The clip that was present during the share is not read until the app is next opened. */
-  async resume(): Promise<void> {
-    await this.reader.skipCurrentClip();
-    this.isSuspended = false;
+  /** Leaves the current clip unread, so that a share does not also read the clipboard. */
+  requestSkip(): void {
+    this.pendingRequest = 'skip';
+    void this.check();
   }
 
   private handleLifecycle(state: LifecycleState): void {
     clearInterval(this.pollTimer);
-    if (state === 'background') this.reader.resetSkippedClip();
     if (state !== 'focused') return;
     this.pollTimer = setInterval(() => void this.check(), POLL_INTERVAL_MS);
     void this.check();
@@ -65,13 +58,12 @@ export class ClipboardMonitor {
     this.isChecking = true;
     try {
       await this.services.intents.waitForDelivery();
-      if (this.isSuspended || this.services.lifecycle.getState() !== 'focused') return;
-      if (this.isCleanRequested) {
-        this.isCleanRequested = false;
-        await this.reader.cleanOnRequest();
-      } else if (this.isMonitoring.getState()) {
-        await this.reader.checkForNewClip();
-      }
+      if (this.services.lifecycle.getState() !== 'focused') return;
+      const request = this.pendingRequest;
+      this.pendingRequest = null;
+      if (request === 'clean') await this.reader.cleanOnRequest();
+      else if (request === 'skip') await this.reader.skipCurrentClip();
+      else if (this.isMonitoring.getState()) await this.reader.checkForNewClip();
     } finally {
       this.isChecking = false;
     }

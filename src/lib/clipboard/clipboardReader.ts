@@ -7,7 +7,7 @@ import type { ClipboardGuard } from './clipboardGuard';
 export class ClipboardReader {
   /** A clip whose read was denied or failed. Reading it again would prompt again. */
   private deniedToken: string | null = null;
-  /** A clip that is left alone until the app is next opened. */
+  /** The clip that was present during a share. */
   private skippedToken: string | null = null;
 
   constructor(
@@ -36,6 +36,9 @@ export class ClipboardReader {
     if (clip === undefined) return this.cleaner.showNotice('readFailed');
     if (clip?.isSensitive) return this.cleaner.showNotice('sensitive');
     if (!clip?.mayContainUrl) return this.cleaner.showNotice('noLink');
+    // A poll may have cleaned this clip just before the intent arrived.
+    const banner = this.cleaner.banner.getState();
+    if (banner?.type === 'link' && banner.token === clip.token) return;
 
     const text = await this.readText(clip, 'noLink');
     if (text === '') return;

@@ -23,7 +23,7 @@ export const CustomRuleSchema = v.pipe(
 export type CustomRule = v.InferOutput<typeof CustomRuleSchema>;
 
 /** `message` is written for the user. */
-export class RuleLimitError extends Error {}
+class RuleLimitError extends Error {}
 
 export function assertWithinLimits(rules: CustomRule[]): void {
   if (rules.length > MAX_RULE_COUNT) {

@@ -18,7 +18,7 @@ export class CustomRuleStore extends PersistedValue<CustomRule[]> {
     super(records, { name: 'rules', parse: createListParser(CustomRuleSchema), defaultValue: [] });
   }
 
-  /** Rejects with a `RuleLimitError`, and adds none, if `drafts` do not all fit. */
+  /** Rejects, and adds none, if `drafts` do not all fit within the limits. */
   append(drafts: RuleDraft[]): Promise<void> {
     const now = new Date().toISOString();
     const metadata = { position: 0, isTooSlow: false, createdAt: now, updatedAt: now };

@@ -8,7 +8,7 @@ import type { RuleDraft } from './ruleDraft';
 const FILE_FORMAT = 'linkhusk-rules';
 const FILE_VERSION = 1;
 
-/** Indentation at most triples `MAX_RULES_BYTES`, so every export is within this limit. */
+/** Indentation makes rules less than four times as large as stored, so every export is within this limit. */
 export const MAX_FILE_BYTES = 4_000_000;
 
 const HeaderSchema = v.looseObject({

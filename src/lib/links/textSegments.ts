@@ -15,12 +15,12 @@ export interface TextSegments {
 export function splitText(untrimmedText: string): TextSegments | TextRejection {
   if (untrimmedText.length > MAX_TEXT_LENGTH) return 'textTooLong';
   const text = untrimmedText.trim();
-  const ranges = findLinks(text);
+  const ranges = findLinks(text, MAX_LINK_COUNT + 1);
+  if (ranges.length > MAX_LINK_COUNT) return 'tooManyLinks';
   if (ranges.some(({ start, end }) => end - start > MAX_URL_LENGTH)) return 'linkTooLong';
 
   const validRanges = ranges.filter(({ start, end }) => parseUrl(text.slice(start, end)));
   if (validRanges.length === 0) return 'noLink';
-  if (validRanges.length > MAX_LINK_COUNT) return 'tooManyLinks';
   return {
     links: validRanges.map(({ start, end }) => text.slice(start, end)),
     surroundingTexts: [0, ...validRanges.map(({ end }) => end)].map((start, index) =>

@@ -47,9 +47,9 @@ function EventCard({ event }: { event: RewriteEvent }): ReactNode {
       </Row>
       <UrlDiff link={event} />
       <RemainingParams event={event} />
-      <Row wrap justify="space-between">
+      <Row wrap gap="xl" style={{ rowGap: 0 }}>
         <LeaveSiteAloneButton link={event} />
-        <CopyButton mode="outlined" label="Copy" text={event.result} />
+        <CopyButton mode="outlined" label="Copy" text={event.result} style={{ flexGrow: 1 }} />
       </Row>
     </Card>
   );

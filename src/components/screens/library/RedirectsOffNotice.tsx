@@ -11,7 +11,7 @@ export function RedirectsOffNotice(): ReactNode {
       tone="neutral"
       icon="link-variant-off"
       title="Short links aren't being expanded"
-      description="Follow redirect rules do nothing until you turn that on."
+      description="These switches need Follow redirects to be on."
       actions={[{ label: 'Open Settings', onPress: openSettings }]}
     />
   );

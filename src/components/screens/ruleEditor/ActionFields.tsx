@@ -1,14 +1,12 @@
 import { useMemo } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { SegmentedButtons } from 'react-native-paper';
 
 import { compileDraftPattern } from '../../../lib/customRules/ruleDraft';
 import type { RuleForm } from '../../../lib/customRules/ruleForm';
 import type { CustomRuleAction } from '../../../lib/engine/types';
-import { SPACING } from '../../theme';
 import { AppChip } from '../../ui/AppChip';
 import { Row } from '../../ui/layout';
+import { SegmentedControl } from '../../ui/SegmentedControl';
 import { TextField } from '../../ui/TextField';
 
 const ACTIONS = {
@@ -74,13 +72,13 @@ export function ActionFields({ form, error, onChange }: ActionFieldsProps): Reac
   const { field, label, placeholder, hint } = ACTIONS[form.action];
   return (
     <>
-      <SegmentedButtons
+      <SegmentedControl
+        label="Action"
         value={form.action}
-        onValueChange={(action) => onChange({ action })}
-        buttons={(Object.keys(ACTIONS) as CustomRuleAction[]).map((action) => ({
+        onChange={(action) => onChange({ action })}
+        options={(Object.keys(ACTIONS) as CustomRuleAction[]).map((action) => ({
           value: action,
           label: ACTIONS[action].segment,
-          labelStyle: styles.segmentLabel,
         }))}
       />
       <TextField
@@ -97,7 +95,3 @@ export function ActionFields({ form, error, onChange }: ActionFieldsProps): Reac
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  segmentLabel: { paddingVertical: SPACING.xs, marginHorizontal: -SPACING.md, maxWidth: undefined },
-});
