@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { CSSProperties, ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { DARK_PALETTE, FONTS } from '../src/components/theme';
+import { DARK_PALETTE } from '../src/components/theme';
 import type { ResolverMode } from './fakeResolver';
 import { SAMPLE_DIRTY_URL, SAMPLE_SHORT_URL } from './sampleData';
 import type { Simulator } from './simulator';
@@ -35,7 +35,7 @@ function Toggle({ label, onChange }: { label: string; onChange(isOn: boolean): v
 }
 
 export function SimulatorPanel({ simulator }: { simulator: Simulator }): ReactNode {
-  const { phone } = simulator;
+  const { phone } = useStore(simulator.store);
   const [text, setText] = useState(SAMPLE_DIRTY_URL);
   const clipText = useStore(phone.clipboard.clip, (clip) => clip.text);
   const isInBackground = useStore(phone.lifecycle.state) === 'background';
@@ -45,7 +45,7 @@ export function SimulatorPanel({ simulator }: { simulator: Simulator }): ReactNo
   const otherPlatform = phone.system.platform === 'android' ? 'ios' : 'android';
 
   return (
-    <aside aria-label="Phone simulator" style={styles.panel}>
+    <aside key={phone.system.platform} aria-label="Phone simulator" style={styles.panel}>
       <Section title="In another app">
         <textarea
           aria-label="Text in another app"
@@ -63,7 +63,9 @@ export function SimulatorPanel({ simulator }: { simulator: Simulator }): ReactNo
           {clipText || '(empty)'}
         </output>
       </Section>
-      <Section title={`Phone: ${phone.system.platform}`}>
+      <Section
+        title={`Phone: ${phone.system.platform}, app ${isInBackground ? 'in the background' : 'open'}`}
+      >
         {isInBackground ? (
           <Button label="Return to the app" onClick={() => phone.returnToApp()} />
         ) : (
@@ -124,14 +126,15 @@ const CONTROL_STYLE: CSSProperties = {
 const styles = {
   panel: {
     width: 380,
-    maxWidth: '100%',
+    maxHeight: '96%',
+    overflowY: 'auto',
     color: DARK_PALETTE.onSurface,
-    font: `14px ${FONTS.regular}`,
+    font: '14px system-ui',
   },
   heading: {
     margin: '16px 0 8px',
     color: DARK_PALETTE.onSurfaceVariant,
-    font: `13px ${FONTS.semiBold}`,
+    font: '600 13px system-ui',
   },
   controls: { display: 'flex', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
   control: { ...CONTROL_STYLE, cursor: 'pointer' },
@@ -143,6 +146,6 @@ const styles = {
     overflow: 'auto',
     overflowWrap: 'anywhere',
     whiteSpace: 'pre-wrap',
-    font: `13px ${FONTS.mono}`,
+    font: '13px monospace',
   },
 } satisfies Record<string, CSSProperties>;

@@ -5,6 +5,11 @@ import { FakePhone } from './fakePhone';
 import type { ResolverMode } from './fakeResolver';
 import { SAMPLE_LOCATIONS, storeSampleData } from './sampleData';
 
+declare global {
+  /** Set by the dev entry, for the panel, the browser tests and the console. */
+  var simulator: Simulator;
+}
+
 const RESOLVER_LATENCY_MS = 600;
 
 function createPhone(platform: SystemService['platform']): FakePhone {

@@ -106,7 +106,10 @@ test('visiting every screen sends no outbound request', async ({ page, baseURL }
 
 test('the simulator panel copies a link and shows its clean form', async ({ page }) => {
   await page.setViewportSize({ width: 1200, height: 900 });
-  await app.launch();
+  await page.goto('/');
+  await expect(page.frameLocator('iframe').getByText('Monitoring is on')).toBeVisible({
+    timeout: 100_000,
+  });
   await app.press('Leave the app', 'Copy it', 'Return to the app');
   await expect(page.getByLabel('Clipboard content')).toHaveText(CLEAN_URL);
 });

@@ -76,6 +76,14 @@ export const SCENES: Record<string, (app: AppDriver, capture: Capture) => Promis
     await capture('share-resolving');
     await app.page.getByRole('dialog').getByText('Retry').waitFor();
     await capture('share-unresolved');
+    await app.press('Close');
+    await app.openScreen('Library');
+    await app.fill('Search rules', 'Bitly');
+    await app.press(/^Bitly/);
+    await app.fill('Test link', SHORT_URL);
+    await app.press('Expand');
+    await capture('test-resolving', 'Expanding bit.ly…');
+    await capture('test-unresolved', 'Retry');
   },
 
   async share(app, capture) {
@@ -119,6 +127,14 @@ export const SCENES: Record<string, (app: AppDriver, capture: Capture) => Promis
     await capture('test-no-match', "This rule doesn't change that link");
     await app.fill('Test link', 'https://youtu.be/abc?si=1&utm_source=x');
     await capture('test-changed', 'This rule');
+  },
+
+  async loading(app, capture) {
+    await app.press('Open menu');
+    // The Library builds its index in an animation frame.
+    await app.page.evaluate(() => void (window.requestAnimationFrame = () => 0));
+    await app.press('Library');
+    await capture('library');
   },
 
   async rules(app, capture) {
@@ -229,5 +245,11 @@ export const SCENES: Record<string, (app: AppDriver, capture: Capture) => Promis
       simulator.relaunchApp();
     });
     await capture('read-failed');
+    await app.page.evaluate(() => {
+      simulator.phone.storage.isReadFailing = false;
+      Object.assign(simulator.phone.system, { platform: 'unknown' });
+      simulator.relaunchApp();
+    });
+    await capture('render-error');
   },
 };
