@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import { sync as findExecutable } from 'which';
+
+import { findChromium } from './scripts/findChromium';
 
 const PORT = 8099;
 
@@ -12,7 +13,7 @@ export default defineConfig({
   use: {
     baseURL: `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findExecutable('chromium') },
+    launchOptions: { executablePath: findChromium() },
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { DARK_PALETTE } from '../src/components/theme';
 import type { ResolverMode } from './fakeResolver';
-import { SAMPLE_DIRTY_URL, SAMPLE_SHORT_URL } from './sampleData';
+import { DIRTY_URL, SHORT_URL } from './sampleUrls';
 import type { Simulator } from './simulator';
 
 const RESOLVER_MODES: ResolverMode[] = ['online', 'offline', 'timeout', 'refuseHead'];
@@ -36,7 +36,7 @@ function Toggle({ label, onChange }: { label: string; onChange(isOn: boolean): v
 
 export function SimulatorPanel({ simulator }: { simulator: Simulator }): ReactNode {
   const { phone } = useStore(simulator.store);
-  const [text, setText] = useState(SAMPLE_DIRTY_URL);
+  const [text, setText] = useState(DIRTY_URL);
   const clipText = useStore(phone.clipboard.clip, (clip) => clip.text);
   const isInBackground = useStore(phone.lifecycle.state) === 'background';
   const fileContent = useStore(phone.files.content);
@@ -56,7 +56,7 @@ export function SimulatorPanel({ simulator }: { simulator: Simulator }): ReactNo
         />
         <Button label="Copy it" onClick={() => phone.clipboard.copy(text)} />
         <Button label="Share it" onClick={() => phone.openWithIntent({ type: 'share', text })} />
-        <Button label="Use a short link" onClick={() => setText(SAMPLE_SHORT_URL)} />
+        <Button label="Use a short link" onClick={() => setText(SHORT_URL)} />
       </Section>
       <Section title="Clipboard">
         <output aria-label="Clipboard content" style={styles.field}>

@@ -1,14 +1,12 @@
 import { AppModel } from '../src/lib/appModel';
 import { RULE_TEMPLATES } from '../src/lib/customRules/ruleTemplates';
 import type { Services } from '../src/lib/services';
+import { DIRTY_URL, SHORT_URL } from './sampleUrls';
 
 const HOUR_MS = 3_600_000;
 
-export const SAMPLE_DIRTY_URL = 'https://shop.example/item?id=5&utm_source=mail&fbclid=abc';
-export const SAMPLE_SHORT_URL = 'https://bit.ly/3xAmple';
-
 export const SAMPLE_LOCATIONS = {
-  [SAMPLE_SHORT_URL]: 'https://news.example/story/42?utm_source=bitly&utm_medium=social',
+  [SHORT_URL]: 'https://news.example/story/42?utm_source=bitly&utm_medium=social',
 };
 
 /** Oldest first. */
@@ -31,7 +29,7 @@ const SAMPLE_LINKS = [
     href: 'https://www.google.com/url?q=https://news.example/story/42?utm_medium%3Demail&sa=D&usg=AOvVaw1',
   },
   { ageHours: 1, href: 'https://youtu.be/aB3xK9mQ2pL?si=Zx81kQ7vNw&t=90' },
-  { ageHours: 0.04, href: SAMPLE_DIRTY_URL },
+  { ageHours: 0.04, href: DIRTY_URL },
 ];
 
 /** Writes sample rules and activity through the app's own stores. Relaunch the app to see them. */

@@ -1,7 +1,8 @@
 import { expect, test } from '@playwright/test';
 
+import { CLEAN_URL, DIRTY_URL, SHORT_URL } from '../dev/sampleUrls';
 import { createDrafts, createRuleFile } from '../test/ruleFactories';
-import { AppDriver, CLEAN_URL, DIRTY_URL, SHORT_URL } from './appDriver';
+import { AppDriver } from './appDriver';
 
 let app: AppDriver;
 

@@ -3,10 +3,6 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { Simulator } from '../dev/simulator';
 
-export const DIRTY_URL = 'https://shop.example/item?id=5&utm_source=mail&fbclid=abc';
-export const CLEAN_URL = 'https://shop.example/item?id=5';
-export const SHORT_URL = 'https://bit.ly/3xAmple';
-
 /** Drives the dev entry as a user would, and its simulated phone as other apps would. */
 export class AppDriver {
   constructor(readonly page: Page) {}

@@ -1,8 +1,9 @@
 /** Renders every PNG in assets/ from assets/mark.svg. Run with `npx tsx scripts/renderIcons.ts`. */
 import { chromium } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+
+import { findChromium } from './findChromium';
 
 interface MarkColors {
   chain: string;
@@ -69,8 +70,7 @@ function buildHtml(markSvg: string, spec: IconSpec): string {
 
 async function renderIcons(): Promise<void> {
   const markSvg = readFileSync(path.join(ASSETS_DIRECTORY, 'mark.svg'), 'utf8');
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage();
     for (const spec of ICON_SPECS) {

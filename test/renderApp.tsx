@@ -1,9 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { FakePhone } from '../dev/fakePhone';
+import type { FakePhone } from '../dev/fakePhone';
 import { App } from '../src/components/App';
-import { createPhone } from './simulation';
+import { resolvePhone } from './simulation';
 
 /** Long enough for a transition or the test field's debounce, and shorter than the poll. */
 const SETTLE_DURATION_MS = 400;
@@ -14,8 +14,8 @@ export async function settle(action?: () => unknown, durationMs = SETTLE_DURATIO
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function renderApp(setup?: Parameters<typeof createPhone>[0] | FakePhone) {
-  const phone = setup instanceof FakePhone ? setup : await createPhone(setup);
+export async function renderApp(setup?: Parameters<typeof resolvePhone>[0]) {
+  const phone = await resolvePhone(setup);
   render(<App services={phone} />);
   await settle();
   await settle();

@@ -1,13 +1,12 @@
 import { Platform } from 'react-native';
 
 import { FakePhone } from '../dev/fakePhone';
+import { CLEAN_URL, DIRTY_URL, SHORT_URL } from '../dev/sampleUrls';
 import { AppModel } from '../src/lib/appModel';
 import type { RuleDraft } from '../src/lib/customRules/ruleDraft';
 import type { Settings } from '../src/lib/stores/settingsStore';
 
-export const DIRTY_URL = 'https://shop.example/item?id=5&utm_source=mail&fbclid=abc';
-export const CLEAN_URL = 'https://shop.example/item?id=5';
-export const SHORT_URL = 'https://bit.ly/3xAmple';
+export { CLEAN_URL, DIRTY_URL, SHORT_URL };
 export const DESTINATION_URL = 'https://news.example/story';
 
 interface PhoneSetup {
@@ -41,11 +40,16 @@ export async function createPhone({ platform, settings, rules }: PhoneSetup = {}
   return phone;
 }
 
+/** Returns `setup` itself if it is already a phone. */
+export async function resolvePhone(setup?: PhoneSetup | FakePhone) {
+  return setup instanceof FakePhone ? setup : createPhone(setup);
+}
+
 export const REDIRECTS_ON = { followRedirectsAllowed: true, hasAnsweredRedirectOffer: true };
 
 /** Starts the app without its user interface. */
 export async function startModel(setup?: PhoneSetup | FakePhone) {
-  const phone = setup instanceof FakePhone ? setup : await createPhone(setup);
+  const phone = await resolvePhone(setup);
   const model = await loadModel(phone);
   const stop = model.start();
   await jest.advanceTimersByTimeAsync(0);

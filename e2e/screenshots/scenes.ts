@@ -1,5 +1,5 @@
+import { CLEAN_URL, DIRTY_URL, SHORT_URL } from '../../dev/sampleUrls';
 import { createDraft, createRuleFile, SLOW_PATTERN, SLOW_URL } from '../../test/ruleFactories';
-import { CLEAN_URL, DIRTY_URL, SHORT_URL } from '../appDriver';
 import type { AppDriver } from '../appDriver';
 
 /** Saves a screenshot, after scrolling to `anchorText` if it is given. */

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useSetting } from '../../hooks/useAppModel';
 import { useCanExpand } from '../../hooks/useCanExpand';
+import { useRedirectOffer } from '../../hooks/useRedirectOffer';
 import type { CleanedLink } from '../../lib/links/cleanedLink';
 import { Notice } from '../ui/Notice';
 import { describeLink, describeProtection, describeShortLink } from './linkMessages';
@@ -16,7 +16,7 @@ interface LinkNoticeProps {
 /** What the steps of a link do not show: its redirect, its protection, or that it was clean. */
 export function LinkNotice({ link, onExpand }: LinkNoticeProps): ReactNode {
   const canExpand = useCanExpand(link);
-  const hasOffer = !useSetting('hasAnsweredRedirectOffer') && link.redirect !== null;
+  const hasOffer = useRedirectOffer(link);
   const content = describeLink(link) ?? describeProtection(link) ?? describeShortLink(link);
   useAnnouncement(content?.title);
 

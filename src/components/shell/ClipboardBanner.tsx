@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppModel, useSetting } from '../../hooks/useAppModel';
 import { useCanExpand } from '../../hooks/useCanExpand';
+import { useRedirectOffer } from '../../hooks/useRedirectOffer';
 import { describeCleaning } from '../../lib/clipboard/banner';
 import type { BannerNotice, LinkBanner } from '../../lib/clipboard/banner';
 import { getLinkStatus } from '../../lib/links/cleanedLink';
@@ -78,7 +79,7 @@ function LinkBannerContent({ banner }: { banner: LinkBanner }): ReactNode {
   const status = getLinkStatus(event);
   const canExpand = useCanExpand(event);
   const isLogged = useSetting('keepLog') && status !== 'unchanged';
-  const hasOffer = !useSetting('hasAnsweredRedirectOffer') && event.redirect !== null;
+  const hasOffer = useRedirectOffer(event);
 
   const expand = (): void => void cleaner.expand(banner);
   const restoreOriginal = (): void =>

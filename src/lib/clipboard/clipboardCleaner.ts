@@ -7,6 +7,7 @@ import type { LinkEvents } from '../links/linkEvents';
 import type { Rewriter } from '../links/rewriter';
 import type { ClipMetadata, LifecycleService, Services } from '../services';
 import type { Notifier } from '../stores/notifier';
+import { shouldOfferRedirects } from '../stores/settingsStore';
 import type { SettingsStore } from '../stores/settingsStore';
 import type { ToastStore } from '../stores/toastStore';
 import { describeCleaning } from './banner';
@@ -61,8 +62,8 @@ export class ClipboardCleaner {
     const banner: LinkBanner = { type: 'link', event, token: guard.lastToken };
     if (rewriter.canExpand(event)) return void this.expand(banner);
 
-    void linkEvents.completeEvent(event);
-    const hasOffer = event.redirect !== null && !settings.value.hasAnsweredRedirectOffer;
+    linkEvents.record(event);
+    const hasOffer = shouldOfferRedirects(settings.value, event);
     if (event.steps.length > 0 || hasOffer || isRequested) this.showLink(banner);
     else this.showNotice(null);
   }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
-import { formatCount, parseJson } from '../../utils/text';
+import { parseJson } from '../../utils/json';
+import { formatCount } from '../../utils/text';
 import { MAX_RULE_COUNT } from './customRule';
 import { getFirstError, MAX_NAME_LENGTH, RuleDraftSchema, validateDraft } from './ruleDraft';
 import type { RuleDraft } from './ruleDraft';

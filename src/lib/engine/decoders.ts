@@ -1,5 +1,6 @@
 import { Base64 } from 'js-base64';
 
+import { parseJson } from '../../utils/json';
 import { decodePercentEscapes } from '../../utils/percentEncoding';
 
 /** Returns null if `text` is not in the decoder's encoding. */
@@ -52,12 +53,8 @@ function addMissingScheme(scheme: string, text: string): string | null {
 }
 
 function readJsonField(text: string, fieldName: string): string | null {
-  try {
-    const value: unknown = JSON.parse(text)?.[fieldName];
-    return typeof value === 'string' ? value : null;
-  } catch {
-    return null;
-  }
+  const value = (parseJson(text) as Record<string, unknown> | null | undefined)?.[fieldName];
+  return typeof value === 'string' ? value : null;
 }
 
 /** Proofpoint v2 is percent encoding with `-` for `%` and `_` for `/`. */

@@ -17,7 +17,7 @@ export function cleanText(
   const segments = splitText(text);
   if (typeof segments === 'string') return segments;
   const events = segments.links.flatMap((href) => linkEvents.createEvent(href, source) ?? []);
-  events.forEach((event) => void linkEvents.completeEvent(event));
+  events.forEach((event) => linkEvents.completeEvent(event));
   return { events, surroundingTexts: segments.surroundingTexts };
 }
 

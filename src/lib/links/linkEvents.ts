@@ -40,8 +40,9 @@ export class LinkEvents {
   }
 
   /** Records a new event and, if the user allows it, expands its short link. */
-  async completeEvent(event: RewriteEvent): Promise<RewriteEvent> {
-    return this.dependencies.rewriter.canExpand(event) ? this.expand(event) : this.record(event);
+  completeEvent(event: RewriteEvent): void {
+    if (this.dependencies.rewriter.canExpand(event)) void this.expand(event);
+    else this.record(event);
   }
 
   async expand(event: RewriteEvent): Promise<RewriteEvent> {
@@ -64,7 +65,8 @@ export class LinkEvents {
     this.store.setState({ lastCleanedId: null });
   }
 
-  private record(event: RewriteEvent): RewriteEvent {
+  /** Publishes, logs and counts `event`, unless nothing happened to its link. */
+  record(event: RewriteEvent): RewriteEvent {
     const { settings, activity, dailyCount, toasts } = this.dependencies;
     const status = getLinkStatus(event);
     if (status === 'unchanged') return event;

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 
-import { hashText, parseJson } from '../../utils/text';
+import { parseJson } from '../../utils/json';
+import { hashText } from '../../utils/text';
 import type { KeyValueStorage } from '../services';
 import type { RecordParser } from './recordParsers';
 

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { isHostInSite } from '../../utils/hostnames';
+import type { CleanedLink } from '../links/cleanedLink';
 import { PersistedValue } from '../storage/persistedValue';
 import { createFieldParser } from '../storage/recordParsers';
 import type { RecordStorage } from '../storage/recordStorage';
@@ -79,4 +80,9 @@ export class SettingsStore extends PersistedValue<Settings> {
 
 export function isHostExcluded(settings: Settings, hostname: string): boolean {
   return settings.excludedHosts.some((site) => isHostInSite(hostname, site));
+}
+
+/** True for a short link until the user has decided whether short links are expanded. */
+export function shouldOfferRedirects(settings: Settings, link: CleanedLink): boolean {
+  return link.redirect !== null && !settings.hasAnsweredRedirectOffer;
 }
