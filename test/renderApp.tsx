@@ -6,10 +6,10 @@ import { App } from '../src/components/App';
 import { resolvePhone } from './simulation';
 
 /** Long enough for a transition or the test field's debounce, and shorter than the poll. */
-const SETTLE_DURATION_MS = 400;
+const FLUSH_DURATION_MS = 400;
 
 /** Runs `action`, then lets timers, promises and effects finish. */
-export async function settle(action?: () => unknown, durationMs = SETTLE_DURATION_MS) {
+export async function runAndFlush(action?: () => unknown, durationMs = FLUSH_DURATION_MS) {
   await act(async () => void (await action?.()));
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
@@ -17,8 +17,8 @@ export async function settle(action?: () => unknown, durationMs = SETTLE_DURATIO
 export async function renderApp(setup?: Parameters<typeof resolvePhone>[0]) {
   const phone = await resolvePhone(setup);
   render(<App services={phone} />);
-  await settle();
-  await settle();
+  await runAndFlush();
+  await runAndFlush();
   return phone;
 }
 
@@ -31,7 +31,7 @@ export async function restartApp(phone: FakePhone) {
 export async function press(...names: (string | RegExp)[]) {
   for (const name of names) {
     const [button] = screen.getAllByRole('button', { name }).slice(-1);
-    await settle(() => fireEvent.press(button));
+    await runAndFlush(() => fireEvent.press(button));
   }
 }
 
@@ -39,15 +39,15 @@ export async function openScreen(name: string) {
   await press('Open menu');
   // The drawer becomes accessible through an animated prop, which Jest does not update.
   const item = screen.getByLabelText(name, { includeHiddenElements: true });
-  await settle(() => fireEvent.press(item));
+  await runAndFlush(() => fireEvent.press(item));
 }
 
 export function fillField(label: string, text: string) {
-  return settle(() => fireEvent.changeText(screen.getByLabelText(label), text));
+  return runAndFlush(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 export function setSwitch(label: string, value: boolean) {
-  return settle(() => fireEvent(screen.getByLabelText(label), 'valueChange', value));
+  return runAndFlush(() => fireEvent(screen.getByLabelText(label), 'valueChange', value));
 }
 
 export function getSwitchValue(label: string): boolean {
@@ -57,11 +57,11 @@ export function getSwitchValue(label: string): boolean {
 }
 
 export function shareText(phone: FakePhone, text: string) {
-  return settle(() => phone.openWithIntent({ type: 'share', text }));
+  return runAndFlush(() => phone.openWithIntent({ type: 'share', text }));
 }
 
 export function copyInOtherApp(phone: FakePhone, text: string) {
-  return settle(() => phone.copyInOtherApp(text));
+  return runAndFlush(() => phone.copyInOtherApp(text));
 }
 
 /** Records back handlers from now on. The returned function presses Android's back button. */
@@ -71,5 +71,5 @@ export function simulateBackButton() {
     handlers.unshift(handler);
     return { remove: () => void handlers.splice(handlers.indexOf(handler), 1) };
   });
-  return () => settle(() => handlers.some((handler) => handler()));
+  return () => runAndFlush(() => handlers.some((handler) => handler()));
 }

@@ -9,7 +9,7 @@ import {
   renderApp,
   restartApp,
   setSwitch,
-  settle,
+  runAndFlush,
   shareText,
 } from '../renderApp';
 import { createDraft } from '../ruleFactories';
@@ -32,7 +32,7 @@ const THREE_RULES = [
 
 async function deleteAllRules() {
   await openScreen('My Rules');
-  await settle(() => fireEvent(screen.getByRole('button', { name: 'Second' }), 'longPress'));
+  await runAndFlush(() => fireEvent(screen.getByRole('button', { name: 'Second' }), 'longPress'));
   await press('Select all', 'Delete');
 }
 
@@ -117,7 +117,7 @@ test('acceptance check 6: Undo restores deleted rules in their order and state',
 test('acceptance check 7: without Undo the rules are gone after 5 s and a restart', async () => {
   const phone = await renderApp({ rules: THREE_RULES });
   await deleteAllRules();
-  await settle(undefined, 5000);
+  await runAndFlush(undefined, 5000);
   expect(screen.queryByText('Undo')).toBeNull();
 
   await restartApp(phone);
@@ -150,8 +150,8 @@ test('acceptance check 9: with the master switch off a short link sends no reque
 test('acceptance check 10: returning after a rewrite adds no Activity entry', async () => {
   const phone = await renderApp();
   await copyInOtherApp(phone, DIRTY_URL);
-  await settle(() => phone.leaveApp());
-  await settle(() => phone.returnToApp(), 5000);
+  await runAndFlush(() => phone.leaveApp());
+  await runAndFlush(() => phone.returnToApp(), 5000);
   await openScreen('Activity');
 
   expect(screen.getAllByRole('button', { name: /^Copy shop\.example link/ })).toHaveLength(1);

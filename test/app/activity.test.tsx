@@ -7,7 +7,7 @@ import {
   press,
   renderApp,
   restartApp,
-  settle,
+  runAndFlush,
 } from '../renderApp';
 import {
   CLEAN_URL,
@@ -37,7 +37,7 @@ test('a tap copies the result', async () => {
 test('a copied original is not cleaned again', async () => {
   const phone = await openActivity();
   await press('Show steps', 'Copy original');
-  await settle(undefined, 5000);
+  await runAndFlush(undefined, 5000);
   expect(phone.clipboard.text).toBe(DIRTY_URL);
 });
 

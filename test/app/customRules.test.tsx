@@ -9,7 +9,7 @@ import {
   openScreen,
   press,
   renderApp,
-  settle,
+  runAndFlush,
   simulateBackButton,
 } from '../renderApp';
 import { createDraft, createDrafts, SLOW_PATTERN, SLOW_URL } from '../ruleFactories';
@@ -35,7 +35,7 @@ async function getStoredNames(phone: FakePhone) {
 }
 
 function fireRowEvent(name: string, eventName: string, event?: unknown) {
-  return settle(() => fireEvent(screen.getByRole('button', { name }), eventName, event));
+  return runAndFlush(() => fireEvent(screen.getByRole('button', { name }), eventName, event));
 }
 
 describe('My Rules', () => {
@@ -88,7 +88,7 @@ describe('the Rule Editor', () => {
   ])('switches the action to %s', async (segment, fieldLabel, expectedResult) => {
     await openMyRules([createDraft()]);
     await press('Rule');
-    await settle(() => fireEvent.press(screen.getByRole('radio', { name: segment })));
+    await runAndFlush(() => fireEvent.press(screen.getByRole('radio', { name: segment })));
     await fillField(fieldLabel, 'to');
     await fillField('Test link', `https://old.example/?to=${DESTINATION_URL}`);
     expect(screen.getByTestId('test-result')).toHaveTextContent(expectedResult);

@@ -9,7 +9,7 @@ import {
   renderApp,
   restartApp,
   setSwitch,
-  settle,
+  runAndFlush,
 } from '../renderApp';
 import {
   CLEAN_URL,
@@ -76,7 +76,7 @@ describe('the banner', () => {
     const phone = await renderApp();
     await copyInOtherApp(phone, DIRTY_URL);
     await press('Restore original');
-    await settle(undefined, 5000);
+    await runAndFlush(undefined, 5000);
     expect(phone.clipboard.text).toBe(DIRTY_URL);
   });
 
@@ -157,7 +157,7 @@ test("today's count resets at midnight while the app is open", async () => {
   const phone = await renderApp();
   await copyInOtherApp(phone, DIRTY_URL);
   expect(screen.getByText('1 cleaned today')).toBeOnTheScreen();
-  await settle(undefined, 60_000);
+  await runAndFlush(undefined, 60_000);
   expect(screen.getByText('0 cleaned today')).toBeOnTheScreen();
 });
 

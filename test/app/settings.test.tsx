@@ -8,7 +8,7 @@ import {
   press,
   renderApp,
   setSwitch,
-  settle,
+  runAndFlush,
 } from '../renderApp';
 import { createDraft, createDrafts, createRuleFile } from '../ruleFactories';
 import { CLEAN_URL, DIRTY_URL, installFakeTimers } from '../simulation';
@@ -29,8 +29,8 @@ test('blocked notifications are rechecked on return', async () => {
 
   await press('Open system settings');
   phone.notifications.permission = 'granted';
-  await settle(() => phone.leaveApp());
-  await settle(() => phone.returnToApp());
+  await runAndFlush(() => phone.leaveApp());
+  await runAndFlush(() => phone.returnToApp());
 
   expect(getSwitchValue('Show notifications')).toBe(true);
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { copyInOtherApp, press, renderApp, settle, shareText } from '../renderApp';
+import { copyInOtherApp, press, renderApp, runAndFlush, shareText } from '../renderApp';
 import {
   CLEAN_URL,
   createPhone,
@@ -92,6 +92,6 @@ test('a link copied after leaving the sheet open is cleaned on return', async ()
 test('a "clean now" intent closes the sheet and shows its outcome', async () => {
   const phone = await renderApp();
   await shareText(phone, DIRTY_URL);
-  await settle(() => phone.openWithIntent({ type: 'cleanNow' }));
+  await runAndFlush(() => phone.openWithIntent({ type: 'cleanNow' }));
   expect(screen.getByText('No link on the clipboard')).toBeOnTheScreen();
 });

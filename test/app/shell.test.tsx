@@ -3,7 +3,7 @@ import { Profiler } from 'react';
 
 import { App } from '../../src/components/App';
 import * as dates from '../../src/utils/dates';
-import { copyInOtherApp, press, renderApp, settle } from '../renderApp';
+import { copyInOtherApp, press, renderApp, runAndFlush } from '../renderApp';
 import { createPhone, DIRTY_URL, installFakeTimers } from '../simulation';
 
 installFakeTimers();
@@ -18,7 +18,7 @@ test('an idle poll causes no render, read or storage write', async () => {
       <App services={phone} />
     </Profiler>,
   );
-  await settle();
+  await runAndFlush();
   await copyInOtherApp(phone, DIRTY_URL);
   const getCounts = () => [
     onRender.mock.calls.length,
@@ -27,7 +27,7 @@ test('an idle poll causes no render, read or storage write', async () => {
   ];
   const expectedCounts = getCounts();
 
-  await settle(undefined, 30_000);
+  await runAndFlush(undefined, 30_000);
 
   expect(getCounts()).toEqual(expectedCounts);
 });
@@ -36,7 +36,7 @@ test('the splash screen stays until the stored data is loaded', async () => {
   const phone = await createPhone();
   render(<App services={phone} />);
   expect(phone.system.calls.getState()).toEqual([]);
-  await settle();
+  await runAndFlush();
   expect(phone.system.calls.getState()).toEqual(['hideSplashScreen']);
 });
 

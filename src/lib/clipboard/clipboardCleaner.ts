@@ -68,7 +68,7 @@ export class ClipboardCleaner {
     else this.showNotice(null);
   }
 
-  /** Expands the short link of `banner`, then writes it unless the user has moved on. */
+  /** Expands the short link of `banner`, then writes it unless the banner or the clip changed. */
   async expand(banner: LinkBanner): Promise<void> {
     const { guard, linkEvents, services } = this.dependencies;
     const pendingBanner = { ...banner, event: setRedirectStatus(banner.event, 'resolving') };

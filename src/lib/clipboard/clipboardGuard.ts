@@ -27,7 +27,7 @@ interface WriteOptions {
   isOriginal?: boolean;
 }
 
-/** Writes to the clipboard, and remembers across launches what must not be processed again. */
+/** Writes to the clipboard, and persists across launches what must not be processed again. */
 export class ClipboardGuard {
   private readonly persisted: PersistedValue<LastProcessed>;
   private lastProcessed = NOTHING_PROCESSED;
@@ -59,21 +59,25 @@ export class ClipboardGuard {
 
   markProcessed(token: string): Promise<void> {
     const writtenHash = this.lastProcessed.isOriginal ? null : this.lastProcessed.writtenHash;
-    return this.remember({ token, writtenHash, isOriginal: false });
+    return this.saveLastProcessed({ token, writtenHash, isOriginal: false });
   }
 
   /** Resolves to false if the clip is no longer `expectedToken`. Rejects if the write fails. */
   async write(text: string, { expectedToken, isOriginal = false }: WriteOptions): Promise<boolean> {
     const previous = this.lastProcessed;
     // Stored before the write, because the process can end or lose focus before the token is read.
-    await this.remember({ token: previous.token, writtenHash: hashText(text), isOriginal });
+    await this.saveLastProcessed({
+      token: previous.token,
+      writtenHash: hashText(text),
+      isOriginal,
+    });
     let isWritten = false;
     try {
       if (expectedToken !== undefined && !(await this.isCurrentToken(expectedToken))) return false;
       await this.clipboard.writeText(text);
       isWritten = true;
     } finally {
-      if (!isWritten) await this.remember(previous);
+      if (!isWritten) await this.saveLastProcessed(previous);
     }
 
     const metadata = await this.clipboard.getMetadata().catch(() => null);
@@ -86,7 +90,7 @@ export class ClipboardGuard {
   }
 
   /** The guard works from memory if storage fails. The stored copy only matters after a restart. */
-  private async remember(lastProcessed: LastProcessed): Promise<void> {
+  private async saveLastProcessed(lastProcessed: LastProcessed): Promise<void> {
     this.lastProcessed = lastProcessed;
     await this.persisted.update(() => lastProcessed).catch(() => undefined);
   }

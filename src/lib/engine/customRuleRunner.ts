@@ -11,7 +11,7 @@ import { unwrapParam } from './unwrap';
 export const REGEX_TIME_LIMIT_MS = 50;
 export const CHAIN_TIME_BUDGET_MS = 200;
 
-/** A second attempt keeps one garbage-collection pause or suspension from condemning a rule. */
+/** A second attempt keeps one garbage-collection pause or suspension from disabling a rule. */
 const MAX_ATTEMPT_COUNT = 2;
 
 function applyAction(

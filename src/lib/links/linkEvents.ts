@@ -24,7 +24,7 @@ interface LinkEventState {
   lastCleanedId: string | null;
 }
 
-/** Turns links into events, and keeps the log and the daily count in step with them. */
+/** Turns links into events, and updates the log and the daily count. */
 export class LinkEvents {
   readonly store = createStore<LinkEventState>(() => ({ eventsById: {}, lastCleanedId: null }));
   private readonly countedIds = new Set<string>();
