@@ -55,8 +55,6 @@ export class LinkEvents {
     if (!url) return;
     const result = removeQueryParams(url, (param) => param.key === key).href;
     const step = { ...MANUAL_REMOVAL, before: url.href, after: result, isNewDestination: false };
-    // An event from an earlier launch was counted then.
-    if (getLinkStatus(event) === 'cleaned') this.countedIds.add(event.id);
     this.record({ ...event, result, steps: [...event.steps, step] });
   }
 
@@ -70,6 +68,10 @@ export class LinkEvents {
     const { settings, activity, dailyCount, toasts } = this.dependencies;
     const status = getLinkStatus(event);
     if (status === 'unchanged') return event;
+
+    // An event that the log already holds as cleaned was counted, possibly in an earlier launch.
+    const loggedEvent = activity.store.getState().find(({ id }) => id === event.id);
+    if (loggedEvent && getLinkStatus(loggedEvent) === 'cleaned') this.countedIds.add(event.id);
 
     const isNewlyCleaned = status === 'cleaned' && !this.countedIds.has(event.id);
     this.store.setState((state) => ({
