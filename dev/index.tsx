@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { App } from '../src/components/App';
@@ -11,7 +12,12 @@ const MIN_PANEL_WINDOW_WIDTH = 820;
 
 function SimulatedApp(): ReactNode {
   const { phone, launchCount } = useStore(simulator.store);
-  return <App key={launchCount} services={phone} />;
+  return (
+    // Clips screen transitions, which would otherwise make the page scrollable.
+    <View style={{ flex: 1, overflow: 'hidden' }}>
+      <App key={launchCount} services={phone} />
+    </View>
+  );
 }
 
 if (window.innerWidth >= MIN_PANEL_WINDOW_WIDTH) {
